@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.example.multitoolcalculator';
+
+/** Google's published test IDs, which serve only test ads. */
+const ADMOB_ANDROID_APP_ID =
+  process.env.ADMOB_ANDROID_APP_ID ?? 'ca-app-pub-3940256099942544~3347511713';
+const ADMOB_IOS_APP_ID = process.env.ADMOB_IOS_APP_ID ?? 'ca-app-pub-3940256099942544~1458002511';
+
+const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((style) => ({
+  path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
+  weight: parseInt(style, 10),
+}));
+
+const config: ExpoConfig = {
+  name: 'Multi Tool',
+  slug: 'multi-tool-calculator',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSCameraUsageDescription: 'The camera takes a photo of the numbers that you want to scan.',
+      NSPhotoLibraryUsageDescription: 'Choose a photo to scan the numbers in it.',
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: INTER_FONTS.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FONTS }] },
+      },
+    ],
+    'expo-localization',
+    'expo-notifications',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'The microphone records the number or sum that you say.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'react-native-google-mobile-ads',
+      { androidAppId: ADMOB_ANDROID_APP_ID, iosAppId: ADMOB_IOS_APP_ID },
+    ],
+  ],
+};
+
+export default config;

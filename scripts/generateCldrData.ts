@@ -1,0 +1,5 @@
+import { generateCurrencyData } from './cldr/generateCurrencyData';
+import { generateLanguageNames } from './cldr/generateLanguageNames';
+
+generateCurrencyData();
+generateLanguageNames();

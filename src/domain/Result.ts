@@ -1,0 +1,3 @@
+/** The outcome of a calculation on user input. Screens translate `code`. */
+export type Result<Value, ErrorCode extends string> =
+  { status: 'ok'; value: Value } | { status: 'error'; code: ErrorCode };

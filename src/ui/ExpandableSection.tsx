@@ -1,0 +1,36 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import { SectionHeader } from './SectionHeader';
+import { Touchable } from './Touchable';
+
+interface ExpandableSectionProps {
+  title: string;
+  isInitiallyExpanded?: boolean;
+}
+
+export function ExpandableSection({
+  title,
+  isInitiallyExpanded = false,
+  children,
+}: PropsWithChildren<ExpandableSectionProps>): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  return (
+    <>
+      <Touchable
+        label={title}
+        aria-expanded={isExpanded}
+        hitSlop={8}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <SectionHeader
+          title={title}
+          trailing={<Icon source={isExpanded ? ChevronUp : ChevronDown} />}
+        />
+      </Touchable>
+      {isExpanded && children}
+    </>
+  );
+}

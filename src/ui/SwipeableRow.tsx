@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme/ThemeContext';
+import { Touchable } from './Touchable';
+
+export interface SwipeAction {
+  label: string;
+  icon: IconSource;
+  color: 'primary' | 'danger';
+  onPress: () => void;
+}
+
+export type RowAccessibilityProps = Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface SwipeableRowProps {
+  actions: SwipeAction[];
+  /** Spread `accessibilityProps` on the row's control, so that a screen reader offers the actions. */
+  children: (accessibilityProps: RowAccessibilityProps) => ReactElement;
+}
+
+/** Reveals `actions` on a swipe toward the start edge. In a recycled list, key it by row ID. */
+export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
+  const { colors, isRightToLeft } = useTheme();
+
+  const renderActions = (
+    _progress: unknown,
+    _translation: unknown,
+    swipeable: SwipeableMethods,
+  ) => (
+    <View aria-hidden style={styles.actions}>
+      {actions.map(({ label, icon, color, onPress }) => (
+        <Touchable
+          key={label}
+          label={label}
+          onPress={() => {
+            swipeable.close();
+            onPress();
+          }}
+          style={[styles.action, { backgroundColor: colors[color] }]}
+        >
+          <Icon source={icon} color="onPrimary" size={20} />
+          <Text variant="tab" color="onPrimary">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+
+  const accessibilityProps: RowAccessibilityProps = {
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: (event) =>
+      actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress(),
+  };
+
+  return (
+    <Swipeable
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={isRightToLeft ? renderActions : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderActions}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+    >
+      {children(accessibilityProps)}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  action: {
+    minWidth: 76,
+    paddingHorizontal: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+});

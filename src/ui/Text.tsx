@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from './theme/colors';
+import { TEXT_ALIGNMENTS } from './theme/metrics';
+import { useTheme } from './theme/ThemeContext';
+import {
+  getMaxFontScale,
+  TALL_LINE_HEIGHT_RATIO,
+  TALL_SCRIPT,
+  TYPOGRAPHY,
+  type TextVariant,
+} from './theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: keyof typeof TEXT_ALIGNMENTS;
+  /** Gives every digit the same width, for columns of figures. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontSize = 0 } = StyleSheet.flatten([TYPOGRAPHY[variant], style]);
+  const isTallScript =
+    typeof textProps.children === 'string' && TALL_SCRIPT.test(textProps.children);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      style={[
+        TYPOGRAPHY[variant],
+        TEXT_ALIGNMENTS[align],
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        style,
+        isTallScript && {
+          letterSpacing: 0,
+          lineHeight: Math.round(fontSize * TALL_LINE_HEIGHT_RATIO),
+        },
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { fitFontSize } from './fitFontSize';
+import { getMaxFontScale } from './theme/typography';
+
+interface FittedFontSize {
+  /** Includes the system font scale, so set `allowFontScaling={false}` on the text. */
+  fontSize: number;
+  /** Attach to a view whose width does not depend on the text. */
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function useFittedFontSize(
+  text: string,
+  minFontSize: number,
+  maxFontSize: number,
+): FittedFontSize {
+  const { fontScale } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const scale = Math.min(fontScale, getMaxFontScale(maxFontSize));
+  return {
+    fontSize: fitFontSize(text, availableWidth, {
+      min: minFontSize * scale,
+      max: maxFontSize * scale,
+    }),
+    // A screen that is covered by another one reports a width of 0.
+    onLayout: (event) => setAvailableWidth(event.nativeEvent.layout.width || Infinity),
+  };
+}

@@ -1,0 +1,5 @@
+import type { DateTimeServices } from '../../services/groups/DateTimeServices';
+
+export function createPhoneDateTimeServices(): DateTimeServices {
+  return {};
+}

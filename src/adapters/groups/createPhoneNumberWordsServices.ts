@@ -1,0 +1,5 @@
+import type { NumberWordsServices } from '../../services/groups/NumberWordsServices';
+
+export function createPhoneNumberWordsServices(): NumberWordsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OnlineServices } from '../../services/groups/OnlineServices';
+
+export function createPhoneOnlineServices(): OnlineServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceLocale } from '../domain/settings/DeviceLocale';
+
+export interface Localization {
+  getDeviceLocale: () => DeviceLocale;
+}

@@ -1,0 +1,7 @@
+export type SharedFileType = 'pdf' | 'json';
+
+/** Both methods also resolve when the user cancels. */
+export interface ShareSheet {
+  shareText: (text: string) => Promise<void>;
+  shareFile: (uri: string, fileType: SharedFileType) => Promise<void>;
+}

@@ -1,0 +1,1 @@
+export type DateTimeServices = Record<never, never>;

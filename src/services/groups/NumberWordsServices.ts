@@ -1,0 +1,1 @@
+export type NumberWordsServices = Record<never, never>;

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createPhoneServices } from './src/adapters/createPhoneServices';
+import { App } from './src/App';
+
+const services = createPhoneServices();
+
+registerRootComponent(() => createElement(App, { services }));

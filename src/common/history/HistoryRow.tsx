@@ -1,0 +1,83 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deleteHistoryEntry, restoreHistoryEntry } from '../../database/history/historyOperations';
+import type { HistoryEntry } from '../../domain/history/HistoryEntry';
+import { ActionRow } from '../../ui/ActionRow';
+import { RowGroup } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { useToast } from '../../ui/overlays/ToastContext';
+import { SwipeableRow, type SwipeAction } from '../../ui/SwipeableRow';
+import { Text } from '../../ui/Text';
+import { useDatabaseWrite } from '../database/useDatabaseWrite';
+import { useFormatters } from '../formatting/useFormatters';
+import { TOOL_APPEARANCES } from '../tools/toolAppearances';
+import type { Calculation } from './loadToolHistory';
+import { summarizeHistoryEntry } from './summarizeHistoryEntry';
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  timeText: string;
+  onOpen: (calculation: Calculation) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: HistoryRowProps) {
+  const { t } = useTranslation();
+  const runWrite = useDatabaseWrite();
+  const showToast = useToast();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const summary = summarizeHistoryEntry(entry, { ...useFormatters(), t });
+  const toolName = t(`tools.${entry.tool}`);
+
+  async function deleteEntry() {
+    setIsMenuOpen(false);
+    const { status } = await runWrite((database) => deleteHistoryEntry(database, entry.id));
+    if (status === 'ok') {
+      const restoreEntry = () => runWrite((database) => restoreHistoryEntry(database, entry));
+      showToast({
+        message: t('common.deleted'),
+        action: { label: t('common.undo'), onPress: restoreEntry },
+      });
+    }
+  }
+
+  const deleteAction: SwipeAction = {
+    label: t('common.delete'),
+    icon: Trash,
+    color: 'danger',
+    onPress: deleteEntry,
+  };
+  const openMenu = () => setIsMenuOpen(true);
+
+  return (
+    <>
+      <SwipeableRow key={entry.id} actions={[deleteAction]}>
+        {(accessibilityProps) => (
+          <ListRow
+            {...accessibilityProps}
+            {...(summary ?? { title: entry.result, subtitle: toolName })}
+            accessibilityHint={`${toolName}, ${timeText}`}
+            leading={<IconTile {...TOOL_APPEARANCES[entry.tool]} />}
+            trailing={
+              <Text variant="caption" color="textMuted">
+                {timeText}
+              </Text>
+            }
+            onPress={summary === null ? openMenu : () => onOpen(entry as Calculation)}
+            onLongPress={openMenu}
+          />
+        )}
+      </SwipeableRow>
+      {isMenuOpen && (
+        <Sheet title={toolName} onClose={() => setIsMenuOpen(false)}>
+          <RowGroup>
+            <ActionRow {...deleteAction} />
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,12 @@
+import { type } from 'arktype';
+
+import { decimalSchema } from '../../../domain/schemas';
+import { defineToolHistory } from '../ToolHistory';
+
+export const fractionsHistory = defineToolHistory({
+  inputsSchema: type({ value: decimalSchema }),
+  createSummary: (inputs, result, { formatNumber }) => ({
+    title: formatNumber(result),
+    subtitle: formatNumber(inputs.value),
+  }),
+});

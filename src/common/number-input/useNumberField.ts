@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Decimal } from '../../domain/numbers/Decimal';
+import { formatPlainNumber } from '../../domain/numbers/formatNumber';
+import { getDecimalSeparator, type NumberFormat } from '../../domain/numbers/NumberFormat';
+import { isAmbiguousGrouping } from '../../domain/numbers/parseNumberInput';
+import {
+  DEFAULT_MAX_FRACTION_DIGITS,
+  validateNumberInput,
+  type NumberRules,
+} from '../../domain/numbers/validateNumberInput';
+import { useFormatters } from '../formatting/useFormatters';
+
+const MAX_HINT_DIGITS = 20;
+const LEADING_MINUS = /^\s*[-−]/;
+
+export interface NumberField {
+  /** The text as typed. */
+  text: string;
+  /** The decimal string, or null while the field is empty or invalid. */
+  value: string | null;
+  isEmpty: boolean;
+  errorMessage: string | undefined;
+  /** Says how an ambiguous entry was read, or that a value was rounded to fit. */
+  hint: string | undefined;
+  rules: NumberRules;
+  setText: (text: string) => void;
+  /** Fills the field from a decimal string, or empties it. */
+  setValue: (value: string | null) => void;
+  toggleSign: () => void;
+}
+
+interface FieldContent {
+  text: string;
+  unroundedValue?: string;
+}
+
+function createContent(
+  value: string | null | undefined,
+  maxFractionDigits: number,
+  numberFormat: NumberFormat,
+): FieldContent {
+  if (!value) {
+    return { text: '' };
+  }
+  const decimal = new Decimal(value);
+  if (decimal.decimalPlaces() > maxFractionDigits) {
+    return {
+      text: formatPlainNumber(decimal.toDecimalPlaces(maxFractionDigits).toFixed(), numberFormat),
+      unroundedValue: decimal.toSignificantDigits(MAX_HINT_DIGITS).toString(),
+    };
+  }
+  return { text: formatPlainNumber(/e/i.test(value) ? decimal.toFixed() : value, numberFormat) };
+}
+
+/** Holds the text of one number input, and parses and validates it against `rules`. */
+export function useNumberField(initialValue?: string | null, rules: NumberRules = {}): NumberField {
+  const { t } = useTranslation();
+  const { numberFormat, formatMath, formatNumber } = useFormatters();
+  const { maxFractionDigits = DEFAULT_MAX_FRACTION_DIGITS } = rules;
+  const [{ text, unroundedValue }, setContent] = useState(() =>
+    createContent(initialValue, maxFractionDigits, numberFormat),
+  );
+
+  const decimalSeparator = getDecimalSeparator(numberFormat);
+  const result = validateNumberInput(text, decimalSeparator, rules);
+  const errorCode = result.status === 'error' ? result.code : undefined;
+
+  function getErrorMessage() {
+    if (errorCode === undefined || errorCode === 'empty') {
+      return undefined;
+    }
+    return errorCode === 'tooManyDecimals'
+      ? t('numberInput.errors.tooManyDecimals', { count: maxFractionDigits })
+      : t(`numberInput.errors.${errorCode}`);
+  }
+
+  function getHint() {
+    if (unroundedValue !== undefined) {
+      return t('numberInput.roundedFrom', { value: formatNumber(unroundedValue) });
+    }
+    if (result.status === 'ok' && isAmbiguousGrouping(text, decimalSeparator)) {
+      return t('numberInput.readAs', { value: formatMath(result.value) });
+    }
+    return undefined;
+  }
+
+  return {
+    text,
+    value: result.status === 'ok' ? result.value : null,
+    isEmpty: errorCode === 'empty',
+    errorMessage: getErrorMessage(),
+    hint: getHint(),
+    rules,
+    setText: (nextText) => setContent({ text: nextText }),
+    setValue: (value) => setContent(createContent(value, maxFractionDigits, numberFormat)),
+    toggleSign: () =>
+      setContent({ text: LEADING_MINUS.test(text) ? text.replace(LEADING_MINUS, '') : `-${text}` }),
+  };
+}

@@ -1,0 +1,55 @@
+import { isRightToLeft } from '../src/domain/languages/Language';
+import { resolveLanguage } from '../src/domain/languages/resolveLanguage';
+import { createFakeServices } from '../test/fakes/createFakeServices';
+import { createMemoryDatabase } from '../test/fakes/createMemoryDatabase';
+import { createNumberWordsStandIns } from './groups/createNumberWordsStandIns';
+import { createBackupStandIns } from './groups/createBackupStandIns';
+import { createDateTimeStandIns } from './groups/createDateTimeStandIns';
+import { createOnlineStandIns } from './groups/createOnlineStandIns';
+import type { Preview } from './scenarios/Scenario';
+import { SCENARIOS } from './scenarios/scenarios';
+import { browserClipboard } from './stand-ins/browserClipboard';
+import { browserPdfPrinter } from './stand-ins/browserPdfPrinter';
+import { browserShareSheet } from './stand-ins/browserShareSheet';
+
+/**
+ * Builds the preview's services. `?language=de` sets the device language, and `?scenario=a,b`
+ * applies scenarios in order. With either one, the database starts empty and is not stored.
+ */
+export async function createPreview(parameters: URLSearchParams): Promise<Preview> {
+  const fakes = createFakeServices(createMemoryDatabase({ isPersistent: parameters.size === 0 }));
+  const languageTags = [parameters.get('language') ?? navigator.language];
+  fakes.localization.setDeviceLocale({
+    languageTags,
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  fakes.layoutDirection.direction = isRightToLeft(resolveLanguage(languageTags)) ? 'rtl' : 'ltr';
+  fakes.clock.getTimestamp = () => Date.now();
+  document.addEventListener('visibilitychange', () =>
+    fakes.appLifecycle.emitState(document.hidden ? 'background' : 'foreground'),
+  );
+
+  const preview: Preview = {
+    fakes,
+    services: {
+      ...fakes,
+      clipboard: browserClipboard,
+      pdfPrinter: browserPdfPrinter,
+      shareSheet: browserShareSheet,
+      ...createNumberWordsStandIns(fakes),
+      ...createBackupStandIns(fakes),
+      ...createDateTimeStandIns(fakes),
+      ...createOnlineStandIns(fakes),
+    },
+  };
+  for (const name of parameters.get('scenario')?.split(',') ?? []) {
+    const applyScenario = SCENARIOS[name];
+    if (applyScenario === undefined) {
+      throw new Error(
+        `Unknown scenario "${name}". Expected one of: ${Object.keys(SCENARIOS).join(', ')}`,
+      );
+    }
+    await applyScenario(preview);
+  }
+  return preview;
+}

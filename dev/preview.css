@@ -1,0 +1,35 @@
+#root {
+  justify-content: center;
+  background: #dddcd6;
+}
+
+#phone {
+  width: 100%;
+  max-width: var(--phone-width, 430px);
+  overflow: clip;
+  scrollbar-width: none;
+}
+
+#phone * {
+  scrollbar-width: none;
+}
+
+/* react-native-safe-area-context measures the insets from the padding of this element. */
+body > div[style*='safe-area-inset'] {
+  padding: 24px 0 0 !important;
+}
+
+@media (min-height: 800px) {
+  body > div[style*='safe-area-inset'] {
+    padding: 47px 0 24px !important;
+  }
+}
+
+/* React Native mirrors the `textAlign` of Text in a right-to-left layout. Browsers do not. */
+[dir='rtl'] [style*='text-align: left']:not(input, textarea, [style*='direction: ltr'] *) {
+  text-align: right !important;
+}
+
+[dir='rtl'] [style*='text-align: right']:not(input, textarea, [style*='direction: ltr'] *) {
+  text-align: left !important;
+}

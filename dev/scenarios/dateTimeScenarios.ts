@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const DATE_TIME_SCENARIOS: Record<string, Scenario> = {};

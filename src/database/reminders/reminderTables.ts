@@ -1,4 +1,6 @@
 import type { Model, TableSchema } from '@nozbe/watermelondb';
 
-export const REMINDER_TABLES: TableSchema[] = [];
-export const REMINDER_MODELS: (typeof Model)[] = [];
+import { ReminderModel, reminderTable } from './ReminderModel';
+
+export const REMINDER_TABLES: TableSchema[] = [reminderTable];
+export const REMINDER_MODELS: (typeof Model)[] = [ReminderModel];

@@ -1,1 +1,7 @@
-export type OnlineServices = Record<never, never>;
+import type { Ads } from '../Ads';
+import type { FeatureFlagSource } from '../FeatureFlagSource';
+
+export interface OnlineServices {
+  ads: Ads;
+  featureFlagSource: FeatureFlagSource;
+}

@@ -1,0 +1,43 @@
+import type { Settings } from '../settings/Settings';
+import type { Draft, InvoiceContent } from './Invoice';
+import { getLocalDate, type LocalTime } from './LocalTime';
+
+export function createDraft(id: string, content: InvoiceContent, time: LocalTime): Draft {
+  return {
+    ...content,
+    id,
+    status: 'draft',
+    number: null,
+    snapshot: null,
+    issueDate: getLocalDate(time),
+    createdAt: time.timestamp,
+    updatedAt: time.timestamp,
+  };
+}
+
+/**
+ * Returns the content of a new draft. The languages and the tax mode carry over from
+ * `previousInvoice`, as does the seller while `settings` names none.
+ */
+export function createInitialContent(
+  settings: Settings,
+  previousInvoice: InvoiceContent | null,
+): InvoiceContent {
+  const defaultSeller = {
+    name: settings.defaultSellerName,
+    address: settings.defaultSellerAddress,
+    taxNumber: settings.defaultSellerTaxNumber,
+  };
+  const hasDefaultSeller = Object.values(defaultSeller).some((text) => text !== '');
+  return {
+    seller: hasDefaultSeller || previousInvoice === null ? defaultSeller : previousInvoice.seller,
+    client: { name: '', address: '', taxNumber: '' },
+    lines: [],
+    currency: settings.defaultCurrency,
+    pricesIncludeTax: previousInvoice?.pricesIncludeTax ?? false,
+    wordsLanguage: previousInvoice?.wordsLanguage ?? settings.uiLanguage,
+    secondWordsLanguage: previousInvoice?.secondWordsLanguage ?? null,
+    dueDate: null,
+    notes: '',
+  };
+}

@@ -1,0 +1,62 @@
+import type { Language, WordsLanguage } from '../../src/domain/languages/Language';
+import { CURRENCY_CODES, getCurrencyName } from '../../src/domain/money/currencies';
+import { readCldrLocaleFile } from './readCldrFile';
+import { writeLanguageTables } from './writeGeneratedFiles';
+
+type CldrCurrency = Record<string, string>;
+
+/** In these languages CLDR's "other" is for fractions, and integers such as 5 take "many". */
+const LANGUAGES_WITH_INTEGER_MANY: WordsLanguage[] = ['pl', 'ru', 'uk'];
+
+/** Returns the forms for one, few and other, without the trailing forms that repeat. */
+function listForms(currency: CldrCurrency, displayName: string, language: WordsLanguage): string[] {
+  const getForm = (category: string) =>
+    currency[`displayName-count-${category}`] ?? currency['displayName-count-other'] ?? displayName;
+  const one = getForm('one');
+  const few = getForm('few');
+  const other = getForm(LANGUAGES_WITH_INTEGER_MANY.includes(language) ? 'many' : 'other');
+  if (other !== few) {
+    return [one, few, other];
+  }
+  return few === one ? [one] : [one, few];
+}
+
+function encodeWord(word: string, displayWord: string): string {
+  let stemLength = displayWord.length;
+  while (!word.startsWith(displayWord.slice(0, stemLength))) {
+    stemLength -= 1;
+  }
+  return stemLength === 0 ? word : `${displayWord.length - stemLength}${word.slice(stemLength)}`;
+}
+
+function encodeForm(form: string, displayName: string): string {
+  const displayWords = displayName.split(' ');
+  return form
+    .split(' ')
+    .map((word, index) => encodeWord(word, displayWords[index] ?? ''))
+    .join(' ');
+}
+
+function buildEndings(language: WordsLanguage, baseLanguage: Language): Record<string, string> {
+  type Content = { numbers: { currencies: Record<string, CldrCurrency> } };
+  const { numbers } = readCldrLocaleFile<Content>('cldr-numbers-full', language, 'currencies.json');
+  const endings: Record<string, string> = {};
+  for (const code of CURRENCY_CODES) {
+    const displayName = getCurrencyName(code, baseLanguage);
+    const forms = listForms(numbers.currencies[code] ?? {}, displayName, language);
+    if (forms.some((form) => form !== displayName)) {
+      endings[code] = forms.map((form) => encodeForm(form, displayName)).join('|');
+    }
+  }
+  return endings;
+}
+
+/** Writes the format that `getCldrCurrencyNoun` reads. Run it after `generateCurrencyData`. */
+export function generateCurrencyEndings(): void {
+  writeLanguageTables('CurrencyEndings', 'Record<string, Record<string, string>>', (language) => {
+    const variants: WordsLanguage[] = language === 'pt' ? ['pt', 'pt-PT'] : [language];
+    return Object.fromEntries(
+      variants.map((variant) => [variant, buildEndings(variant, language)]),
+    );
+  });
+}

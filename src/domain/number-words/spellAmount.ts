@@ -1,0 +1,47 @@
+import type { WordsLanguage } from '../languages/Language';
+import { getMinorUnitDigits } from '../money/currencies';
+import { applyLetterCase } from './applyLetterCase';
+import { getCldrCurrencyNoun } from './getCldrCurrencyNoun';
+import type { Amount, Grammar } from './Grammar';
+import { loadGrammar } from './loadGrammar';
+import { spellUnitsAndSubunits } from './spellUnitsAndSubunits';
+import { splitDecimal } from './splitDecimal';
+import type { SpellingOptions } from './WordsStyle';
+
+function parseAmount(
+  value: string,
+  language: WordsLanguage,
+  currency: string,
+  grammar: Grammar,
+): Amount {
+  const digitCount = getMinorUnitDigits(currency);
+  const { isNegative, integer, fractionDigits } = splitDecimal(value, digitCount);
+  const subunitDigits = fractionDigits.padEnd(digitCount, '0');
+  const nouns = grammar.currencies[currency];
+  return {
+    currency,
+    unit: nouns?.unit ?? getCldrCurrencyNoun(currency, language, grammar),
+    subunit: nouns?.subunit,
+    signPrefix: isNegative ? grammar.minusPrefix : '',
+    unitCount: integer,
+    subunitCount: fractionDigits === '' ? 0n : BigInt(subunitDigits),
+    subunitFraction: digitCount === 0 ? null : `${subunitDigits}/${10 ** digitCount}`,
+  };
+}
+
+/**
+ * Spells a decimal string as money in an ISO 4217 `currency`. Throws when `value` has over 15
+ * integer digits, or a non-zero digit beyond the currency's minor unit.
+ */
+export function spellAmount(
+  value: string,
+  language: WordsLanguage,
+  currency: string,
+  { style = 'lower' }: SpellingOptions = {},
+): string {
+  const grammar = loadGrammar(language);
+  const amount = parseAmount(value, language, currency, grammar);
+  const words = grammar.spellAmount?.(amount) ?? spellUnitsAndSubunits(amount, grammar);
+  const chequeWords = style === 'cheque' ? grammar.spellCheque?.(words, amount) : undefined;
+  return applyLetterCase(chequeWords ?? words, style, grammar);
+}

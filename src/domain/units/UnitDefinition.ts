@@ -6,6 +6,8 @@ export interface UnitDefinition {
    * by spaces, and each is a decimal string, a unit ID or "pi". A base unit is "1".
    */
   definition: string;
+  /** Qualifies the name, which would otherwise be that of another unit too. */
+  variant?: 'us' | 'imperial' | 'metric' | 'mechanical' | 'international' | 'thermochemical';
   /** The unit's name has more than one definition in use, so the app shows this one. */
   isAmbiguous?: boolean;
   /** The distance in this unit from absolute zero to the zero of its temperature scale. */

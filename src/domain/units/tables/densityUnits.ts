@@ -10,6 +10,5 @@ export const DENSITY_UNITS = {
   'gram-per-liter': { symbol: 'g/L', definition: 'gram / liter' },
   'milligram-per-liter': { symbol: 'mg/L', definition: 'milligram / liter' },
   'pound-per-cubic-inch': { symbol: 'lb/in³', definition: 'pound / cubic-inch' },
-  'pound-per-cubic-yard': { symbol: 'lb/yd³', definition: 'pound / cubic-yard' },
-  'pound-per-gallon': { symbol: 'lb/US gal', definition: 'pound / gallon' },
+  'pound-per-gallon': { symbol: 'lb/US gal', definition: 'pound / gallon', variant: 'us' },
 } satisfies UnitTable;

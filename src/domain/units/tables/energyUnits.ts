@@ -19,10 +19,16 @@ export const ENERGY_UNITS = {
   megajoule: { symbol: 'MJ', definition: '1e6 joule' },
   gigajoule: { symbol: 'GJ', definition: '1e9 joule' },
   'foot-pound-force': { symbol: 'ft·lbf', definition: 'foot pound-force' },
-  'calorie-it': { symbol: 'cal IT', definition: '4.1868 joule', isAmbiguous: true },
+  'calorie-it': {
+    symbol: 'cal (IT)',
+    definition: '4.1868 joule',
+    variant: 'international',
+    isAmbiguous: true,
+  },
   'british-thermal-unit': {
-    symbol: 'Btu th',
+    symbol: 'Btu (th)',
     definition: '453.59237 calorie / 1.8',
+    variant: 'thermochemical',
     isAmbiguous: true,
   },
   'therm-us': { symbol: 'US thm', definition: '105.4804 megajoule', isAmbiguous: true },

@@ -3,9 +3,19 @@ import type { UnitTable } from '../UnitDefinition';
 /** The base unit is the watt. */
 export const POWER_UNITS = {
   kilowatt: { symbol: 'kW', definition: '1000 watt' },
-  horsepower: { symbol: 'hp', definition: '550 foot-pound-force / second', isAmbiguous: true },
+  horsepower: {
+    symbol: 'hp',
+    definition: '550 foot-pound-force / second',
+    variant: 'mechanical',
+    isAmbiguous: true,
+  },
   watt: { symbol: 'W', definition: '1' },
-  'horsepower-metric': { symbol: 'PS', definition: '735.49875 watt', isAmbiguous: true },
+  'horsepower-metric': {
+    symbol: 'PS',
+    definition: '735.49875 watt',
+    variant: 'metric',
+    isAmbiguous: true,
+  },
   'british-thermal-unit-it-per-hour': {
     symbol: 'Btu/h',
     definition: 'british-thermal-unit-it / hour',

@@ -21,8 +21,8 @@ export const WEIGHT_UNITS = {
   tola: { symbol: 'tola', definition: '11.6638038 gram', isAmbiguous: true },
   seer: { symbol: 'seer', definition: '80 tola', isAmbiguous: true },
   maund: { symbol: 'maund', definition: '37.32417216 kilogram', isAmbiguous: true },
-  'maund-pakistan': { symbol: 'maund PK', definition: '40 kilogram', isAmbiguous: true },
+  'maund-pakistan': { symbol: 'maund (PK)', definition: '40 kilogram', isAmbiguous: true },
   jin: { symbol: 'jin', definition: '500 gram', isAmbiguous: true },
-  'jin-taiwan': { symbol: 'jin TW', definition: '600 gram', isAmbiguous: true },
+  'jin-taiwan': { symbol: 'jin (TW)', definition: '600 gram', isAmbiguous: true },
   liang: { symbol: 'liang', definition: '50 gram', isAmbiguous: true },
 } satisfies UnitTable;

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getUnit, type UnitId } from '../../domain/units/units';
+import { RowGroupItem } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { SearchField } from '../../ui/fields/SearchField';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { CARD_GAP, GUTTER } from '../../ui/theme/metrics';
+import { useRecentValues } from '../settings/useRecentValues';
+import { UnitOptionRow } from './UnitOptionRow';
+import { useUnitSections, type UnitSection } from './useUnitSections';
+
+interface UnitPickerProps {
+  title: string;
+  selectedUnitId: UnitId;
+  /** Limits the search to the category of `selectedUnitId`. */
+  isCategoryFixed: boolean;
+  onSelect: (unitId: UnitId) => void;
+  /** Also called after a selection. */
+  onClose: () => void;
+}
+
+interface UnitItem {
+  unitId: UnitId;
+  section: UnitSection;
+}
+
+function UnitList({
+  selectedUnitId,
+  isCategoryFixed,
+  onSelect,
+  onClose,
+}: Omit<UnitPickerProps, 'title'>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [recentUnitIds, addRecentUnitId] = useRecentValues(
+    `units.recent.${getUnit(selectedUnitId).category}`,
+  );
+  const sections = useUnitSections({ selectedUnitId, recentUnitIds, query, isCategoryFixed });
+  const items = sections.flatMap((section) =>
+    section.unitIds.map((unitId): UnitItem => ({ unitId, section })),
+  );
+
+  const selectUnit = (unitId: UnitId) => {
+    onClose();
+    if (getUnit(unitId).category === getUnit(selectedUnitId).category) {
+      addRecentUnitId(unitId);
+    }
+    onSelect(unitId);
+  };
+
+  const renderItem = ({ item: { unitId, section } }: { item: UnitItem }) => {
+    const isFirst = unitId === section.unitIds[0];
+    const isLast = unitId === section.unitIds[section.unitIds.length - 1];
+    return (
+      <View style={[styles.item, isLast && styles.sectionEnd]}>
+        {isFirst && <SectionHeader title={section.title} />}
+        <RowGroupItem isFirst={isFirst} isLast={isLast}>
+          <UnitOptionRow
+            unitId={unitId}
+            isSelected={unitId === selectedUnitId}
+            onPress={() => selectUnit(unitId)}
+          />
+        </RowGroupItem>
+      </View>
+    );
+  };
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+      </View>
+      <FlashList
+        key={query}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ unitId }) => unitId}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('common.noMatches')}
+            message={t('common.noMatchesHint')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+/** A sheet of units with search, favorites and recent choices. */
+export function UnitPicker({ title, ...listProps }: UnitPickerProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={listProps.onClose} isFullHeight>
+      <UnitList {...listProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  list: { paddingHorizontal: GUTTER },
+  item: { gap: 8 },
+  sectionEnd: { paddingBottom: CARD_GAP },
+});

@@ -1,0 +1,77 @@
+import { normalizeDigits } from '../numbers/normalizeDigits';
+import type { DecimalSeparator } from '../numbers/NumberFormat';
+import { parseNumberInput } from '../numbers/parseNumberInput';
+import { ExpressionError } from './ExpressionError';
+import type { Token } from './syntax';
+
+export const MAX_EXPRESSION_LENGTH = 1000;
+
+/** Each token, followed by its other spellings in lower case. */
+const TOKEN_SPELLINGS: [Token, ...string[]][] = [
+  [{ kind: 'operator', text: '+' }],
+  [{ kind: 'operator', text: '−' }, '-'],
+  [{ kind: 'operator', text: '×' }, '*'],
+  [{ kind: 'operator', text: '÷' }, '/'],
+  [{ kind: 'operator', text: '^' }],
+  [{ kind: 'postfix', text: '!' }],
+  [{ kind: 'postfix', text: '%' }],
+  [{ kind: 'open', text: '(' }],
+  [{ kind: 'close', text: ')' }],
+  [{ kind: 'constant', text: 'π' }, 'pi'],
+  [{ kind: 'constant', text: 'ℯ' }, 'e'],
+  [{ kind: 'constant', text: 'Ans' }, 'ans'],
+  [{ kind: 'function', text: '√' }, 'sqrt'],
+  [{ kind: 'function', text: 'sin' }],
+  [{ kind: 'function', text: 'cos' }],
+  [{ kind: 'function', text: 'tan' }],
+  [{ kind: 'function', text: 'asin' }, 'arcsin', 'sin⁻¹'],
+  [{ kind: 'function', text: 'acos' }, 'arccos', 'cos⁻¹'],
+  [{ kind: 'function', text: 'atan' }, 'arctan', 'tan⁻¹'],
+  [{ kind: 'function', text: 'ln' }],
+  [{ kind: 'function', text: 'log' }],
+];
+
+const TOKENS_BY_SPELLING = new Map(
+  TOKEN_SPELLINGS.flatMap(([token, ...spellings]) =>
+    [token.text, ...spellings].map((spelling) => [spelling, token] as const),
+  ),
+);
+
+/** Captures a mantissa and its exponent, or matches a name or any other single character. */
+const TOKEN_PATTERN =
+  /([\d.,٫](?:[\d.,٫٬']| (?=\d))*)(E[+-]?\d*|e[+-]?\d+)?|(?:arc|a)?(?:sin|cos|tan)(?:⁻¹)?|sqrt|ln|log|pi|[Aa]ns|\S/g;
+
+const PLAIN_MANTISSA = /^\d*\.?\d*$/;
+
+function readMantissa(text: string, decimalSeparator: DecimalSeparator): string {
+  if (decimalSeparator === 'dot' && PLAIN_MANTISSA.test(text)) {
+    return text;
+  }
+  const parsed = parseNumberInput(text, decimalSeparator);
+  if (parsed.status === 'error') {
+    throw new ExpressionError('invalidNumber');
+  }
+  return parsed.value;
+}
+
+/** Splits `expression` into tokens. A number token may be unfinished, as "." and "1E" are. */
+export function tokenizeExpression(
+  expression: string,
+  decimalSeparator: DecimalSeparator = 'dot',
+): Token[] {
+  if (expression.length > MAX_EXPRESSION_LENGTH) {
+    throw new ExpressionError('tooLong');
+  }
+  return Array.from(normalizeDigits(expression).matchAll(TOKEN_PATTERN), (match) => {
+    const mantissa = match[1];
+    if (mantissa !== undefined) {
+      const exponent = match[2]?.toUpperCase() ?? '';
+      return { kind: 'number', text: readMantissa(mantissa, decimalSeparator) + exponent };
+    }
+    const token = TOKENS_BY_SPELLING.get(match[0]);
+    if (token === undefined) {
+      throw new ExpressionError('unknownCharacter');
+    }
+    return token;
+  });
+}

@@ -23,6 +23,9 @@ export interface Amount extends CurrencyNouns {
 /** Spells an unsigned decimal. `fractionDigits` has one or two digits and is not all zeros. */
 export type DecimalSpeller = (integer: bigint, fractionDigits: string, grammar: Grammar) => string;
 
+/** Joins a numeral to the noun form that agrees with `count`. */
+export type CountJoiner = (numeral: string, nounForm: string, count: bigint) => string;
+
 /** All that one language needs to spell numbers and amounts. Separators include their spaces. */
 export interface Grammar {
   formatInteger: RuleFormatter;
@@ -30,7 +33,7 @@ export interface Grammar {
   standaloneRuleSet?: string;
   /**
    * For a language whose numerals agree with the noun: by rule set name, a pattern for the
-   * singular of the nouns that take that rule set. Every other noun takes "masculine".
+   * singular of the nouns that take it. The first match applies, or else "masculine".
    */
   genders?: Record<string, RegExp>;
   /** Defaults to `selectSingularForOne`. */
@@ -45,8 +48,8 @@ export interface Grammar {
   conjunction: string;
   /** Joins the units to the subunits. Defaults to `conjunction`. */
   subunitSeparator?: string;
-  /** Joins a numeral to the noun form that agrees with `count`. Defaults to a space between them. */
-  joinCount?: (numeral: string, nounForm: string, count: bigint) => string;
+  /** Defaults to a space between the numeral and the noun. */
+  joinCount?: CountJoiner;
   /** Replaces agreement by `genders`, `selectPlural` and `joinCount`. */
   spellCount?: (count: bigint, noun: Noun) => string;
   /** Replaces the order "units, separator, subunits". */

@@ -3,6 +3,8 @@ import { getBaseLanguage, type WordsLanguage } from '../languages/Language';
 import { getCurrencyName } from '../money/currencies';
 import type { Grammar, Noun } from './Grammar';
 
+const PARENTHESIZED_NOTE = / ?[(（].*?[)）]/;
+
 /**
  * To keep the bundle small, a form is stored as one edit per word of the display name. "2их" cuts
  * 2 characters from the word and appends "их"; an edit without a count replaces the word.
@@ -28,6 +30,8 @@ export function getCldrCurrencyNoun(
   const tables = loadCurrencyEndings(baseLanguage);
   const endings = (tables[language] ?? tables[baseLanguage])?.[currency];
   const forms = endings?.split('|').map((edits) => decodeForm(edits, displayName)) ?? [displayName];
-  const [one = displayName, few, other] = forms.map(adaptCldrName);
+  const [one = displayName, few, other] = forms.map((form) =>
+    adaptCldrName(form.replace(PARENTHESIZED_NOTE, '')),
+  );
   return [one, few, other];
 }

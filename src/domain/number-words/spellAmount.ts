@@ -1,12 +1,15 @@
 import type { WordsLanguage } from '../languages/Language';
 import { getMinorUnitDigits } from '../money/currencies';
-import { applyLetterCase } from './applyLetterCase';
 import { getCldrCurrencyNoun } from './getCldrCurrencyNoun';
 import type { Amount, Grammar } from './Grammar';
+import { applyLetterCase } from './letterCase';
 import { loadGrammar } from './loadGrammar';
 import { spellUnitsAndSubunits } from './spellUnitsAndSubunits';
 import { splitDecimal } from './splitDecimal';
 import type { SpellingOptions } from './WordsStyle';
+
+/** VED is a second code for the bolívar, and CLDR names it only in English. */
+const CURRENCY_ALIASES: Record<string, string> = { VED: 'VES' };
 
 function parseAmount(
   value: string,
@@ -40,7 +43,7 @@ export function spellAmount(
   { style = 'lower' }: SpellingOptions = {},
 ): string {
   const grammar = loadGrammar(language);
-  const amount = parseAmount(value, language, currency, grammar);
+  const amount = parseAmount(value, language, CURRENCY_ALIASES[currency] ?? currency, grammar);
   const words = grammar.spellAmount?.(amount) ?? spellUnitsAndSubunits(amount, grammar);
   const chequeWords = style === 'cheque' ? grammar.spellCheque?.(words, amount) : undefined;
   return applyLetterCase(chequeWords ?? words, style, grammar);

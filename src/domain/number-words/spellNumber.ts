@@ -1,5 +1,5 @@
 import type { WordsLanguage } from '../languages/Language';
-import { applyLetterCase } from './applyLetterCase';
+import { applyLetterCase } from './letterCase';
 import { loadGrammar } from './loadGrammar';
 import { spellInteger } from './spellInteger';
 import { splitDecimal } from './splitDecimal';

@@ -1,7 +1,7 @@
 import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
+import { joinMillionsWith } from '../countJoiners';
 import { spellDecimalsAsInteger } from '../decimalSpellers';
 import type { Grammar, Noun } from '../Grammar';
-import { isWholeMillions } from '../isWholeMillions';
 import { selectSingularBelowTwo } from '../pluralRules';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
@@ -16,14 +16,6 @@ const CORRECTIONS: RuleLayer = { masculine: SCALE_RULES, feminine: SCALE_RULES }
 const CENT: Noun = ['cent', 'cents'];
 const CENTIME: Noun = ['centime', 'centimes'];
 
-/** Whole millions take "de", elided before a vowel: "un million d’euros". */
-function joinCount(numeral: string, nounForm: string, count: bigint): string {
-  if (!isWholeMillions(count)) {
-    return `${numeral} ${nounForm}`;
-  }
-  return `${numeral} ${/^[aeiou]/.test(nounForm) ? 'd’' : 'de '}${nounForm}`;
-}
-
 export const french: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]),
   genders: { feminine: /^(couronne|gourde|hryvnia|livre|pataca|roupie)/ },
@@ -31,7 +23,7 @@ export const french: Grammar = {
   minusPrefix: 'moins ',
   spellDecimal: spellDecimalsAsInteger(' virgule '),
   conjunction: ' et ',
-  joinCount,
+  joinCount: joinMillionsWith('de ', 'd’'),
   currencies: {
     CAD: { unit: ['dollar canadien', 'dollars canadiens'], subunit: CENT },
     CDF: { unit: ['franc congolais', 'francs congolais'], subunit: CENTIME },

@@ -9,3 +9,13 @@ export function applyLetterCase(words: string, style: WordsStyle, grammar: Gramm
   const { toUpperCase = (text) => text.toUpperCase() } = grammar;
   return style === 'upper' ? toUpperCase(words) : toUpperCase(words.charAt(0)) + words.slice(1);
 }
+
+/** In Turkish and Azerbaijani the capital of "i" is "İ". */
+export function toTurkicUpperCase(text: string): string {
+  return text.replace(/i/g, 'İ').toUpperCase();
+}
+
+/** For the languages whose CLDR currency names are capitalized as list entries. */
+export function decapitalizeName(name: string): string {
+  return name.replace(/^[A-Z](?![A-Z])/, (initial) => initial.toLowerCase());
+}

@@ -1,0 +1,25 @@
+import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
+import { spellDecimalsAsDigits } from '../decimalSpellers';
+import type { Grammar } from '../Grammar';
+import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
+
+const CORRECTIONS: RuleLayer = {
+  // CLDR's scale words stop at the kharab, 10^11.
+  cardinal: { 1e13: '<< नील[ >>]' },
+};
+
+export const hindi: Grammar = {
+  formatInteger: createRuleFormatter([loadSpelloutRules('hi'), CORRECTIONS]),
+  isCaseless: true,
+  minusPrefix: 'ऋण ',
+  spellDecimal: spellDecimalsAsDigits(' दशमलव '),
+  conjunction: ' और ',
+  spellCheque: (words) => `${words} मात्र`,
+  currencies: {
+    EUR: { unit: ['यूरो'], subunit: ['सेंट'] },
+    GBP: { unit: ['पाउंड'], subunit: ['पेनी', 'पेंस'] },
+    INR: { unit: ['रुपया', 'रुपये'], subunit: ['पैसा', 'पैसे'] },
+    SVC: { unit: ['सल्वाडोर कोलोन'] },
+    USD: { unit: ['डॉलर'], subunit: ['सेंट'] },
+  },
+};

@@ -1,0 +1,18 @@
+import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
+import { spellDecimalsAsInteger } from '../decimalSpellers';
+import type { Grammar } from '../Grammar';
+import { createRuleFormatter } from '../rbnf/createRuleFormatter';
+
+export const vietnamese: Grammar = {
+  formatInteger: createRuleFormatter([loadSpelloutRules('vi')]),
+  minusPrefix: 'âm ',
+  spellDecimal: spellDecimalsAsInteger(' phẩy '),
+  conjunction: ' và ',
+  spellCheque: (words, { subunitCount }) => (subunitCount === 0n ? `${words} chẵn` : words),
+  currencies: {
+    EUR: { unit: ['euro'], subunit: ['xu'] },
+    GBP: { unit: ['bảng Anh'], subunit: ['xu'] },
+    USD: { unit: ['đô la Mỹ'], subunit: ['xu'] },
+    VND: { unit: ['đồng'] },
+  },
+};

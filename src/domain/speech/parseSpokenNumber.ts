@@ -1,0 +1,50 @@
+import { isAtAmount, readAmount } from './readAmount';
+import type { SpeechLocale } from './SpeechLocale';
+import { createUnknownWordError, NOT_UNDERSTOOD, type SpeechResult } from './SpeechResult';
+import type { TokenType } from './SpeechToken';
+import { TokenCursor } from './TokenCursor';
+import { tokenizeTranscript } from './tokenizeTranscript';
+
+const NUMBER_TYPES: TokenType[] = [
+  'digits',
+  'tens',
+  'decimal',
+  'scale',
+  'repeat',
+  'point',
+  'currency',
+];
+const MODIFIER_TYPES: TokenType[] = ['unsupported', 'half', 'subunit'];
+
+/**
+ * Returns the first number in `transcript` as a decimal string. Without `locale` the transcript is
+ * English. A number that can be read only in part, such as "two and three quarters", is an error.
+ */
+export function parseSpokenNumber(transcript: string, locale?: SpeechLocale): SpeechResult {
+  const tokens = tokenizeTranscript(transcript, locale);
+  const cursor = new TokenCursor(tokens);
+  while (cursor.peekToken() && !isAtAmount(cursor)) {
+    cursor.index += 1;
+  }
+  const leadingTokens = tokens.slice(0, cursor.index).filter(({ type }) => type !== 'currency');
+  const amount = readAmount(cursor);
+  if (amount === null || NUMBER_TYPES.some((type) => cursor.isAt(type))) {
+    return NOT_UNDERSTOOD;
+  }
+
+  // Outside English, an unknown word can be part of the number, as in "2 Millionen".
+  const nextToken = cursor.peekToken();
+  if (locale !== undefined && nextToken?.type === 'unknown') {
+    return createUnknownWordError(nextToken);
+  }
+  cursor.skipTokens('and', 'article', ...NUMBER_TYPES);
+  const modifier = [...leadingTokens, cursor.peekToken()].find(
+    (token) => token && MODIFIER_TYPES.includes(token.type),
+  );
+  if (modifier) {
+    return createUnknownWordError(modifier);
+  }
+
+  const isNegative = leadingTokens.pop()?.type === 'minus' && /[1-9]/.test(amount);
+  return { status: 'ok', value: isNegative ? `-${amount}` : amount };
+}

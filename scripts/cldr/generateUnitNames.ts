@@ -1,169 +1,129 @@
 import type { Language } from '../../src/domain/languages/Language';
-import { isUnitId, listUnitIds, type UnitId } from '../../src/domain/units/units';
+import { listUnitIds, type UnitId } from '../../src/domain/units/units';
+import { loadTranslations } from '../../src/i18n/loadTranslations';
 import { readCldrLocaleFile } from './readCldrFile';
 import { UNIT_NAME_CORRECTIONS } from './unitNameCorrections';
 import { writeLanguageTables } from './writeGeneratedFiles';
 
-type CldrEntry = Record<string, string>;
-
 interface CldrUnits {
   language: Language;
-  /** Units by ID, and patterns by CLDR's key: "per", "times", "10p3". */
-  entries: Map<string, CldrEntry>;
+  /** Units by ID, and patterns by CLDR's key, such as "per" and "10p3". */
+  entries: Record<string, Record<string, string>>;
+  corrections: Record<string, string>;
 }
 
+type NameBuilder = (unitId: string, units: CldrUnits) => string;
+
 // prettier-ignore
-const PREFIX_KEYS = {
+const PREFIX_KEYS: Record<string, string> = {
   micro: '10p-6', milli: '10p-3', deka: '10p1', hecto: '10p2', kilo: '10p3', mega: '10p6',
   giga: '10p9', tera: '10p12',
   kibi: '1024p1', mebi: '1024p2', gibi: '1024p3', tebi: '1024p4', pebi: '1024p5',
 };
 
-/** The app qualifies a variant itself, so every variant takes the unqualified name. */
+/** The app qualifies a variant itself, so every variant takes the name without its nationality. */
 const VARIANT_SUFFIX = /-(imperial|metric|it)\b/;
-const NATIONALITY = /амер\. | amerykańsk[a-z]+|\bam\. |engelske | - 米国/;
+const NATIONALITY = /амер\. | amerykańs[a-z]+|\bam\. |engelske? | - 米国/;
 
 /** The word for "per" governs the accusative in these languages. */
 const ACCUSATIVE_LANGUAGES: Language[] = ['pl', 'uk'];
 
 function readCldrUnits(language: Language): CldrUnits {
-  type Content = { units: { long: Record<string, CldrEntry> } };
+  type Content = { units: { long: CldrUnits['entries'] } };
   const { units } = readCldrLocaleFile<Content>('cldr-units-full', language, 'units.json');
-  const entries = Object.entries(units.long).map(
-    ([key, entry]) => [key.replace(/^[a-z]+-/, ''), entry] as const,
+  const entries = Object.fromEntries(
+    Object.entries(units.long).map(([key, entry]) => [key.replace(/^[a-z]+-/, ''), entry]),
   );
-  return { language, entries: new Map(entries) };
+  return { language, entries, corrections: UNIT_NAME_CORRECTIONS[language] ?? {} };
 }
 
-/** Returns undefined when `pattern` or one of `values` is. */
-function fillPattern(pattern: string | undefined, ...values: (string | undefined)[]) {
-  return values.includes(undefined)
-    ? undefined
-    : pattern?.replace(/\{(\d)\}/g, (_, index: number) => values[index] ?? '').trim();
-}
-
-function buildSingularName(unitId: string, units: CldrUnits): string | undefined {
-  const entry = units.entries.get(unitId);
-  const accusativePattern = ACCUSATIVE_LANGUAGES.includes(units.language)
-    ? entry?.['accusative-count-one']
-    : undefined;
-  const pattern = accusativePattern ?? entry?.['unitPattern-count-one'];
-  return (
-    fillPattern(pattern, '') ??
-    entry?.displayName ??
-    buildPowerName(unitId, units, buildSingularName)
-  );
-}
-
-type NameBuilder = (unitId: string, units: CldrUnits) => string | undefined;
-
-function replaceWord(text?: string, word?: string, replacement?: string): string | undefined {
-  const wordIndex =
-    word === undefined ? -1 : (text?.toLowerCase().indexOf(word.toLowerCase()) ?? -1);
-  if (!text || !word || !replacement || wordIndex < 0) {
-    return undefined;
+function fillPattern(pattern: string | undefined, ...values: string[]): string {
+  if (pattern === undefined) {
+    throw new Error(`CLDR has no pattern for values "${values.join('", "')}"`);
   }
-  return text.slice(0, wordIndex) + replacement.toLowerCase() + text.slice(wordIndex + word.length);
+  return pattern.replace(/\{(\d)\}/g, (_, index: string) => values[Number(index)] ?? '').trim();
 }
 
-/** Follows "square centimeters", whose adjective already agrees in gender and number. */
-function buildPowerName(unitId: string, units: CldrUnits, build: NameBuilder = buildName) {
-  const [, power, lengthId] = /^(square|cubic)-(\w+meter)$/.exec(unitId) ?? [];
-  return lengthId === undefined
-    ? undefined
-    : replaceWord(
-        build(`${power}-centimeter`, units),
-        build('centimeter', units),
-        build(lengthId, units),
-      );
+/** Derives a name from that of a similar unit, whose other words already agree grammatically. */
+function substituteUnit(modelName: string, unitName: string, replacement: string): string {
+  const pattern = new RegExp(unitName, 'i');
+  if (!pattern.test(modelName)) {
+    throw new Error(`modelName "${modelName}" does not contain unitName "${unitName}"`);
+  }
+  return modelName.replace(pattern, replacement.toLowerCase());
 }
 
-function buildQuotientName(unitId: string, units: CldrUnits): string | undefined {
+function buildPowerName(unitId: string, units: CldrUnits, buildPart: NameBuilder): string {
+  const [power, lengthId = ''] = unitId.split('-');
+  const modelName = buildPart(`${power}-centimeter`, units);
+  return substituteUnit(modelName, buildPart('centimeter', units), buildPart(lengthId, units));
+}
+
+function buildDenominatorName(unitId: string, units: CldrUnits): string {
+  const entry = units.entries[unitId];
+  if (entry === undefined) {
+    return buildPowerName(unitId, units, buildDenominatorName);
+  }
+  const isAccusative = ACCUSATIVE_LANGUAGES.includes(units.language);
+  const casePattern = isAccusative ? entry['accusative-count-one'] : undefined;
+  return fillPattern(casePattern ?? entry['unitPattern-count-one'] ?? entry.displayName);
+}
+
+function buildQuotientName(unitId: string, units: CldrUnits): string {
   const [numeratorId = '', denominatorId = ''] = unitId.split('-per-');
   const numeratorName = buildName(numeratorId, units);
   if (denominatorId === 'square-second') {
     const modelName = buildName('meter-per-square-second', units);
-    return replaceWord(modelName, buildName('meter', units), numeratorName);
+    return substituteUnit(modelName, buildName('meter', units), numeratorName);
   }
-  return (
-    fillPattern(units.entries.get(denominatorId)?.perUnitPattern, numeratorName) ??
-    fillPattern(
-      units.entries.get('per')?.compoundUnitPattern,
-      numeratorName,
-      buildSingularName(denominatorId, units),
-    )
+  const pattern =
+    units.entries[denominatorId]?.perUnitPattern ??
+    units.corrections.per ??
+    units.entries.per?.compoundUnitPattern;
+  return fillPattern(pattern, numeratorName, buildDenominatorName(denominatorId, units));
+}
+
+function buildPrefixedName(unitId: string, units: CldrUnits): string {
+  const [prefix, key] = Object.entries(PREFIX_KEYS).find(([name]) => unitId.startsWith(name)) ?? [];
+  if (prefix === undefined || key === undefined) {
+    throw new Error(`CLDR has no name for unitId "${unitId}"; add it to "units.names"`);
+  }
+  return fillPattern(
+    units.corrections[prefix] ?? units.entries[key]?.unitPrefixPattern,
+    buildName(unitId.slice(prefix.length), units).toLocaleLowerCase(units.language),
   );
 }
 
-function buildProductName(unitId: string, units: CldrUnits): string | undefined {
-  const [, firstId = '', secondId] = /^(\w+(?:-force)?)-(\w+(?:-force)?)$/.exec(unitId) ?? [];
-  if (secondId === 'hour') {
-    return (
-      replaceWord(
-        buildName('kilowatt-hour', units),
-        buildName('kilowatt', units),
-        buildName(firstId, units),
-      ) ??
-      replaceWord(
-        buildName('kilowatt-hour', units),
-        buildSingularName('kilowatt', units),
-        buildSingularName(firstId, units),
-      )
-    );
-  }
-  return secondId === undefined
-    ? undefined
-    : fillPattern(
-        units.entries.get('times')?.compoundUnitPattern,
-        buildSingularName(firstId, units),
-        buildName(secondId, units),
-      );
-}
-
-function buildPrefixedName(unitId: string, units: CldrUnits): string | undefined {
-  const [prefix, key] = Object.entries(PREFIX_KEYS).find(([name]) => unitId.startsWith(name)) ?? [];
-  return prefix === undefined || key === undefined
-    ? undefined
-    : fillPattern(
-        units.entries.get(key)?.unitPrefixPattern,
-        buildName(unitId.slice(prefix.length), units)?.toLocaleLowerCase(units.language),
-      );
-}
-
-function buildName(unitId: string, units: CldrUnits): string | undefined {
-  const correctedName = isUnitId(unitId)
-    ? UNIT_NAME_CORRECTIONS[units.language]?.[unitId]
-    : undefined;
-  const givenName = correctedName ?? units.entries.get(unitId)?.displayName;
-  if (givenName !== undefined) {
-    return givenName;
+function buildName(unitId: string, units: CldrUnits): string {
+  const name = units.corrections[unitId] ?? units.entries[unitId]?.displayName;
+  if (name !== undefined) {
+    return name;
   }
   if (unitId.includes('-per-')) {
     return buildQuotientName(unitId, units);
   }
-  return unitId.includes('-')
-    ? (buildPowerName(unitId, units) ?? buildProductName(unitId, units))
-    : buildPrefixedName(unitId, units);
+  const isPower = /^(square|cubic)-/.test(unitId);
+  return isPower ? buildPowerName(unitId, units, buildName) : buildPrefixedName(unitId, units);
 }
 
 /** Returns the name to display, then the other forms that follow a number, separated by "|". */
-function buildNameForms(unitId: UnitId, units: CldrUnits): string | undefined {
+function buildNameForms(unitId: UnitId, units: CldrUnits): string {
   const plainUnitId = unitId.replace(VARIANT_SUFFIX, '');
-  const name = buildName(plainUnitId, units)?.replace(NATIONALITY, '');
-  if (name === undefined) {
-    return undefined;
-  }
-  const countForms = Object.entries(units.entries.get(plainUnitId) ?? {})
+  const name = buildName(plainUnitId, units).replace(NATIONALITY, '');
+  const countForms = Object.entries(units.entries[plainUnitId] ?? {})
     .filter(([key]) => key.startsWith('unitPattern-count-'))
-    .map(([, pattern]) => fillPattern(pattern, '')?.replace(NATIONALITY, ''))
+    .map(([, pattern]) => fillPattern(pattern).replace(NATIONALITY, ''))
     .filter((form) => form !== name);
   const capitalizedName = name.charAt(0).toLocaleUpperCase(units.language) + name.slice(1);
   return [capitalizedName, ...new Set(countForms)].join('|');
 }
 
+/** Writes the name of every unit that the translations do not name. */
 export function generateUnitNames(): void {
+  const translatedNames = loadTranslations('en').units.names;
+  const unitIds = listUnitIds().filter((unitId) => !(unitId in translatedNames));
   writeLanguageTables('UnitNames', 'Record<string, string>', (language) => {
     const units = readCldrUnits(language);
-    return Object.fromEntries(listUnitIds().map((id) => [id, buildNameForms(id, units)]));
+    return Object.fromEntries(unitIds.map((unitId) => [unitId, buildNameForms(unitId, units)]));
   });
 }

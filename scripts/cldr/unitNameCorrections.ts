@@ -1,5 +1,65 @@
 import type { Language } from '../../src/domain/languages/Language';
-import type { UnitId } from '../../src/domain/units/units';
 
-/** Model-translated names, for where CLDR's name is missing or wrong or its patterns misspell one. */
-export const UNIT_NAME_CORRECTIONS: Partial<Record<Language, Partial<Record<UnitId, string>>>> = {};
+/**
+ * Model-translated replacements, for where CLDR gives only a symbol or one of its patterns gives a
+ * wrong name. A key is a unit ID, a prefix or "per".
+ */
+// prettier-ignore
+export const UNIT_NAME_CORRECTIONS: Partial<Record<Language, Record<string, string>>> = {
+  az: {
+    'decimeter': 'desimetr', 'micrometer': 'mikrometr', 'nanometer': 'nanometr', 'parsec': 'parsek',
+    'nautical-mile': 'dəniz mili', 'mile-scandinavian': 'Skandinaviya mili', 'knot': 'düyün',
+    'square-yard': 'kvadrat yard',
+  },
+  bn: {
+    'per': '{0} প্রতি {1}', 'kibi': 'কিবি{0}', 'mebi': 'মেবি{0}', 'gibi': 'গিবি{0}', 'tebi': 'টেবি{0}',
+    'pebi': 'পেবি{0}', 'point': 'পয়েন্ট', 'fathom': 'ফ্যাদম', 'stone': 'স্টোন', 'grain': 'গ্রেইন',
+    'atmosphere': 'অ্যাটমোস্ফিয়ার', 'square-yard': 'বর্গ গজ', 'pound-force': 'পাউন্ড-বল',
+    'newton-meter': 'নিউটন-মিটার',
+  },
+  ca: { dekameter: 'decàmetres', hectometer: 'hectòmetres' },
+  da: {
+    'british-thermal-unit': 'britiske varmeenheder', 'pound-force': 'pundkraft',
+    'pound-force-foot': 'pundkraft-fod', 'mile-per-gallon': 'miles pr. gallon',
+  },
+  el: {
+    micro: 'μικρο{0}', milli: 'μιλι{0}', kilo: 'κιλο{0}', mega: 'μεγα{0}', giga: 'γιγα{0}',
+    tera: 'τερα{0}', kibi: 'kibi{0}', mebi: 'mebi{0}', gibi: 'gibi{0}', tebi: 'tebi{0}',
+    pebi: 'pebi{0}', dekameter: 'δεκάμετρα', hectometer: 'εκατόμετρα', dekagram: 'δεκάγραμμα',
+    hectogram: 'εκατόγραμμα', microliter: 'μικρόλιτρα', milliradian: 'χιλιοστά του ακτινίου',
+  },
+  es: { dekameter: 'decámetros', hectometer: 'hectómetros', milliradian: 'milirradianes' },
+  fa: { per: '{0} بر {1}', pound: 'پوند' },
+  fi: { point: 'pisteet' },
+  fr: { point: 'points typographiques' },
+  he: {
+    'square-decimeter': 'דצימטר רבוע', 'square-millimeter': 'מילימטר רבוע',
+    'cubic-decimeter': 'דצימטר מעוקב', 'cubic-millimeter': 'מילימטר מעוקב', 'meter': 'מטר',
+  },
+  hi: { point: 'पॉइंट' },
+  hr: { 'g-force': 'g-sila', 'pound-force-foot': 'funta-stope' },
+  ko: { 'atmosphere': '기압', 'decade': '10년', 'pound-force-foot': '파운드포스 피트' },
+  nl: { 'pound-force-per-square-inch': 'pound-force per vierkante inch' },
+  pl: { pint: 'pinty', cup: 'szklanki' },
+  pt: {
+    micro: 'micro{0}', milli: 'mili{0}', hecto: 'hecto{0}', kilo: 'quilo{0}',
+    dekameter: 'decâmetros', hectometer: 'hectômetros', milliradian: 'milirradianos',
+  },
+  tr: { 'mile-scandinavian': 'İskandinav mili' },
+  uk: { tablespoon: 'столові ложки' },
+  vi: {
+    'stone': 'stone', 'pascal': 'pascal', 'bushel': 'giạ', 'acre-foot': 'acre-foot',
+    'hertz': 'hertz', 'kilohertz': 'kilôhertz', 'megahertz': 'mêgahertz', 'gigahertz': 'gigahertz',
+  },
+  'zh-Hans': {
+    per: '{0}每{1}', point: '点', kibi: '二进制千{0}', mebi: '二进制兆{0}', gibi: '二进制吉{0}',
+    tebi: '二进制太{0}', pebi: '二进制拍{0}',
+  },
+  'zh-Hant': {
+    micro: '微{0}', milli: '毫{0}', deka: '十{0}', hecto: '百{0}', kilo: '千{0}', mega: '百萬{0}',
+    giga: '吉{0}', tera: '兆{0}', kibi: '二進位千{0}', mebi: '二進位百萬{0}', gibi: '二進位吉{0}',
+    tebi: '二進位兆{0}', pebi: '二進位拍{0}', microliter: '微升', byte: '位元組', kilobyte: '千位元組',
+    megabyte: '百萬位元組', gigabyte: '吉位元組', terabyte: '兆位元組', petabyte: '拍位元組',
+    bit: '位元', kilobit: '千位元', megabit: '百萬位元', gigabit: '吉位元', terabit: '兆位元',
+  },
+};

@@ -17,7 +17,9 @@ import { browserShareSheet } from './stand-ins/browserShareSheet';
  * applies scenarios in order. With either one, the database starts empty and is not stored.
  */
 export async function createPreview(parameters: URLSearchParams): Promise<Preview> {
-  const fakes = createFakeServices(createMemoryDatabase({ isPersistent: parameters.size === 0 }));
+  const fakes = createFakeServices(
+    createMemoryDatabase(parameters.size === 0 ? localStorage : undefined),
+  );
   const languageTags = [parameters.get('language') ?? navigator.language];
   fakes.localization.setDeviceLocale({
     languageTags,

@@ -5,6 +5,9 @@ const NON_ASCII_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙０-９]/g;
 const ZERO_CODE_POINTS_DESCENDING = [0xff10, 0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
 const NON_ASCII_CHARACTER = /[^ -~]/;
 
+/** Tabs and line breaks are not included: they separate numbers and never group digits. */
+const NON_ASCII_SPACE = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+
 function convertDigit(digit: string): string {
   const codePoint = digit.charCodeAt(0);
   const zeroCodePoint = ZERO_CODE_POINTS_DESCENDING.find((zero) => zero <= codePoint) ?? codePoint;
@@ -27,5 +30,5 @@ export function normalizeDigits(text: string): string {
     .replace(/[，،]/g, ',')
     .replace(/[’‘ʼ]/g, "'")
     .replace(/[٪％]/g, '%')
-    .replace(/\s/g, ' ');
+    .replace(NON_ASCII_SPACE, ' ');
 }

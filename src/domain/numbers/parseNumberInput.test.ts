@@ -58,6 +58,7 @@ describe.each(['dot', 'comma'])('with the %s separator', (separator) => {
     ['12 34', 'misplacedSeparator'],
     ['1,23.4', 'misplacedSeparator'],
     ['12abc34', 'unexpectedCharacter'],
+    ['100\n200', 'unexpectedCharacter'],
     ['abc', 'unexpectedCharacter'],
     ['5k', 'unexpectedCharacter'],
     ['5M€', 'unexpectedCharacter'],

@@ -12,7 +12,7 @@ export function normalizeSearchText(text: string): string {
     .replace(/ı/g, 'i')
     .replace(/ς/g, 'σ')
     .replace(/ß/g, 'ss')
-    .replace(/ +/g, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .replace(SEPARATOR_BETWEEN_DIGITS, '$1');
 }

@@ -24,6 +24,12 @@ export function pressButton(name) {
   return pressElement(screen.getByRole('button', { name }));
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
 /** Presses a bottom tab or a segment of a segmented control. */
 export function pressTab(name) {
   return pressElement(screen.getByRole('tab', { name }));

@@ -11,7 +11,8 @@ import { Touchable } from './Touchable';
 const HEIGHTS = { regular: 40, small: 28 };
 
 interface ChipProps {
-  text: string;
+  /** Omit it for a chip that shows only `endIcon`, and set `label`. */
+  text?: string;
   onPress: () => void;
   /** The name that a screen reader speaks. Defaults to `text`. */
   label?: string;
@@ -23,7 +24,7 @@ interface ChipProps {
 }
 
 export function Chip({
-  text,
+  text = '',
   onPress,
   label = text,
   variant = 'muted',
@@ -43,13 +44,15 @@ export function Chip({
       hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
       style={[styles.chip, styles[size], { backgroundColor: colors[background] }]}
     >
-      <Text
-        variant={size === 'small' ? 'captionStrong' : 'label'}
-        color={content}
-        style={styles.text}
-      >
-        {text}
-      </Text>
+      {text !== '' && (
+        <Text
+          variant={size === 'small' ? 'captionStrong' : 'label'}
+          color={content}
+          style={styles.text}
+        >
+          {text}
+        </Text>
+      )}
       {endIcon && <Icon source={endIcon} color={content} size={16} />}
     </Touchable>
   );

@@ -1,8 +1,11 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { Icon, type IconSource } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { CARD_GAP } from './theme/metrics';
 import { useTheme } from './theme/ThemeContext';
@@ -14,10 +17,12 @@ interface NoticeProps {
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  onClose?: () => void;
 }
 
 /** An inline message that says what happened and offers the next step. */
-export function Notice({ icon, title, message, action }: NoticeProps): ReactElement {
+export function Notice({ icon, title, message, action, onClose }: NoticeProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   useAnnouncement(title);
   return (
@@ -43,6 +48,9 @@ export function Notice({ icon, title, message, action }: NoticeProps): ReactElem
           </Touchable>
         )}
       </View>
+      {onClose && (
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} style={styles.close} />
+      )}
     </Card>
   );
 }
@@ -50,5 +58,6 @@ export function Notice({ icon, title, message, action }: NoticeProps): ReactElem
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   content: { flex: 1, gap: 2 },
+  close: { margin: -10 },
   action: { alignSelf: 'flex-start', marginTop: 6 },
 });

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addHistoryEntry } from '../../database/history/historyOperations';
@@ -16,13 +17,16 @@ export function useSaveCalculation(): (
   const { clock } = useServices();
   const formatters = useFormatters();
   const runWrite = useDatabaseWrite();
-  return ({ tool, inputs, result }) => {
-    const { title, subtitle } = loadToolHistory(tool).createSummary(inputs, result, {
-      ...formatters,
-      t,
-    });
-    const searchText = normalizeSearchText(`${title} ${subtitle}`);
-    const entry = { tool, inputs, result, searchText, createdAt: clock.getTimestamp() };
-    return runWrite((database) => addHistoryEntry(database, entry));
-  };
+  return useCallback(
+    ({ tool, inputs, result }) => {
+      const { title, subtitle } = loadToolHistory(tool).createSummary(inputs, result, {
+        ...formatters,
+        t,
+      });
+      const searchText = normalizeSearchText(`${title} ${subtitle}`);
+      const entry = { tool, inputs, result, searchText, createdAt: clock.getTimestamp() };
+      return runWrite((database) => addHistoryEntry(database, entry));
+    },
+    [clock, formatters, runWrite, t],
+  );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { ActionBar, type BarAction } from '../../ui/result/ActionBar';
@@ -12,8 +13,8 @@ import { useResultActions, type ResultAction } from './useResultActions';
 interface ResultActionsProps {
   /** Null disables the actions. */
   result: ToolResult | null;
-  /** "card" is the footer of a `ResultCard`. "header" is two icons, for a screen with no room. */
-  placement?: 'card' | 'header';
+  /** "card" is the footer of a `ResultCard`. "header" and "chip" open the actions in a sheet. */
+  placement?: 'card' | 'header' | 'chip';
 }
 
 /** Copy, Share, PDF and Save, and Send to for a numeric result. */
@@ -43,25 +44,32 @@ export function ResultActions({ result, placement = 'card' }: ResultActionsProps
     />
   );
 
-  if (placement === 'header') {
-    return (
-      <>
-        <IconButton
-          icon={share.icon}
-          label={t('resultActions.title')}
-          disabled={result === null}
-          onPress={openSheet}
-        />
-        <IconButton {...toBarAction(save)} disabled={result === null} />
-        {isSheetOpen && (
-          <Sheet title={t('resultActions.title')} onClose={closeSheet}>
-            <ActionBar actions={barActions} />
-            {sendToTargets && <SectionHeader title={t('resultActions.sendTo')} />}
-            {sendToTargets}
-          </Sheet>
-        )}
-      </>
-    );
+  if (placement === 'card') {
+    return <ActionBar actions={barActions} isDisabled={result === null} />;
   }
-  return <ActionBar actions={barActions} isDisabled={result === null} />;
+  const title = t('resultActions.title');
+  return (
+    <>
+      {placement === 'chip' ? (
+        <Chip size="small" endIcon={share.icon} label={title} onPress={openSheet} />
+      ) : (
+        <>
+          <IconButton
+            icon={share.icon}
+            label={title}
+            disabled={result === null}
+            onPress={openSheet}
+          />
+          <IconButton {...toBarAction(save)} disabled={result === null} />
+        </>
+      )}
+      {isSheetOpen && (
+        <Sheet title={title} onClose={closeSheet}>
+          <ActionBar actions={barActions} />
+          {sendToTargets && <SectionHeader title={t('resultActions.sendTo')} />}
+          {sendToTargets}
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -1,9 +1,66 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToolScreen } from '../../ui/screen/ToolScreen';
+import type { ToolParams } from '../../common/routes/routes';
+import { BackButton } from '../../ui/screen/BackButton';
+import { Screen } from '../../ui/screen/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { CalculatorDisplay } from './CalculatorDisplay';
+import { CalculatorHistoryButton } from './CalculatorHistoryButton';
+import { CalculatorKeypad } from './CalculatorKeypad';
+import { useCalculator } from './useCalculator';
 
-export function CalculatorScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <ToolScreen title={t('tools.calc')} />;
+const MODES = ['basic', 'scientific'] as const;
+
+interface CalculatorScreenProps {
+  /** "Calculator" is the tab. "calc" is the pushed screen that Send to opens. */
+  route: { name: 'Calculator' | 'calc'; params?: ToolParams<'calc'> };
 }
+
+export function CalculatorScreen({ route: { name, params } }: CalculatorScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const calculator = useCalculator(params?.receivedValue);
+  const isPushed = name === 'calc';
+
+  // The tab stays mounted, so a history entry arrives as a change of `params`.
+  const restoreInputs = useEffectEvent(calculator.restoreInputs);
+  useEffect(() => {
+    if (params?.inputs !== undefined) {
+      restoreInputs(params.inputs);
+    }
+  }, [params]);
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        {isPushed && <BackButton />}
+        <View style={styles.modes}>
+          <SegmentedControl
+            options={MODES.map((value) => ({ value, label: t(`calculator.modes.${value}`) }))}
+            value={calculator.mode}
+            onChange={calculator.setMode}
+          />
+        </View>
+        <View style={styles.actions}>
+          <CalculatorHistoryButton onSelect={calculator.restoreInputs} />
+        </View>
+      </View>
+      <CalculatorDisplay calculator={calculator} />
+      <CalculatorKeypad
+        mode={calculator.mode}
+        onKeyPress={calculator.pressKey}
+        onAngleModeToggle={calculator.toggleAngleMode}
+      />
+      {isPushed && <View style={{ height: insets.bottom }} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 8, paddingHorizontal: 8, flexDirection: 'row', alignItems: 'center' },
+  modes: { flexShrink: 1, minWidth: 176, paddingStart: 8 },
+  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+});

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { BackButton } from './BackButton';
 
 /** The header of a pushed screen: Back, the title and icon buttons. */
 export function StackHeader({
@@ -15,16 +12,9 @@ export function StackHeader({
   title: string;
   actions?: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        label={t('common.back')}
-        isDirectional
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <Text role="heading" variant="header" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </Text>

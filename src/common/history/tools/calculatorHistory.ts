@@ -1,12 +1,15 @@
 import { type } from 'arktype';
 
-import { decimalSchema } from '../../../domain/schemas';
+import { formatExpression } from '../../../domain/expression/formatExpression';
 import { defineToolHistory } from '../ToolHistory';
 
+export const stepSchema = type({ expression: 'string', angleMode: "'deg' | 'rad'" });
+export const calculatorModeSchema = type("'basic' | 'scientific'");
+
 export const calculatorHistory = defineToolHistory({
-  inputsSchema: type({ value: decimalSchema }),
-  createSummary: (inputs, result, { formatNumber }) => ({
+  inputsSchema: stepSchema.and({ mode: calculatorModeSchema, answerSteps: stepSchema.array() }),
+  createSummary: ({ expression }, result, { formatMath, formatNumber, numberFormat }) => ({
     title: formatNumber(result),
-    subtitle: formatNumber(inputs.value),
+    subtitle: formatMath(formatExpression(expression, numberFormat)),
   }),
 });

@@ -1,0 +1,98 @@
+import { Fragment, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+
+import { useSettings } from '../../common/settings/SettingsContext';
+import type { CalculatorState } from '../../domain/calculator/CalculatorState';
+import { splitIntoGlyphs, type Glyph } from '../../domain/expression/formatExpression';
+import { Caret } from '../../ui/keypad/Caret';
+import { useFittedFontSize } from '../../ui/useFittedFontSize';
+import { ExpressionGlyph, LINE_HEIGHT_RATIO } from './ExpressionGlyph';
+
+const MIN_FONT_SIZE = 18;
+const MAX_FONT_SIZE = 28;
+const CURSOR_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ExpressionLineProps {
+  state: CalculatorState;
+  onCursorMove: (cursorIndex: number) => void;
+}
+
+/** The editable expression. It is not a text input, so the system keyboard cannot open. */
+export function ExpressionLine({
+  state: { expression, cursorIndex, isCommitted },
+  onCursorMove,
+}: ExpressionLineProps): ReactElement {
+  const { t } = useTranslation();
+  const words = splitIntoGlyphs(expression, useSettings().numberFormat);
+  const glyphs = words.flat();
+  const joinGlyphs = (selectedGlyphs: Glyph[]) => selectedGlyphs.map(({ text }) => text).join('');
+  const { fontSize, onLayout } = useFittedFontSize(
+    joinGlyphs(glyphs),
+    MIN_FONT_SIZE,
+    MAX_FONT_SIZE,
+  );
+  const scrollView = useRef<ScrollView>(null);
+  const caret = !isCommitted && <Caret height={fontSize * LINE_HEIGHT_RATIO} />;
+  const textColor = isCommitted ? 'textMuted' : 'text';
+
+  function stepCursor({ nativeEvent }: AccessibilityActionEvent) {
+    const isForward = nativeEvent.actionName === 'increment';
+    const glyph = glyphs.find(
+      ({ startIndex, endIndex }) => (isForward ? startIndex : endIndex) === cursorIndex,
+    );
+    if (glyph !== undefined) {
+      onCursorMove(isForward ? glyph.endIndex : glyph.startIndex);
+    }
+  }
+
+  function revealCursorAtEnd() {
+    if (cursorIndex === expression.length) {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      onContentSizeChange={revealCursorAtEnd}
+      onLayout={revealCursorAtEnd}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <View
+        accessible
+        role="slider"
+        aria-label={t('calculator.expression')}
+        aria-valuetext={joinGlyphs(glyphs.filter(({ endIndex }) => endIndex <= cursorIndex))}
+        accessibilityActions={CURSOR_ACTIONS}
+        onAccessibilityAction={stepCursor}
+        onLayout={onLayout}
+        style={styles.glyphs}
+      >
+        {cursorIndex === 0 && caret}
+        {words.map((word, wordIndex) => (
+          <View key={wordIndex} style={styles.glyphs}>
+            {word.map(({ isOperator, ...glyph }) => (
+              <Fragment key={glyph.endIndex}>
+                <ExpressionGlyph
+                  {...glyph}
+                  color={isOperator ? 'primary' : textColor}
+                  fontSize={fontSize}
+                  onCursorMove={onCursorMove}
+                />
+                {glyph.endIndex === cursorIndex && caret}
+              </Fragment>
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: 2, justifyContent: 'flex-end' },
+  glyphs: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDatabaseWrite } from '../../common/database/useDatabaseWrite';
+import { useStackNavigation } from '../../common/routes/routes';
+import { useDeviceLocale } from '../../common/settings/DeviceLocaleContext';
+import { addLineToDraft } from '../../database/invoices/draftLineOperations';
+import { useServices } from '../../services/ServicesContext';
+import { useToast } from '../../ui/overlays/ToastContext';
+
+/** All that an invoice receives of a pricing. It holds no cost. */
+export interface PricedItem {
+  quantity: string;
+  unitPrice: string;
+  taxPercent: string;
+  currency: string;
+}
+
+type AddInvoiceLine = (description: string, invoiceId: string | null) => Promise<boolean>;
+
+/**
+ * Returns `addInvoiceLine`, which adds `item` to a draft, or to a new one for a null `invoiceId`.
+ * It resolves to whether the line was stored, and shows a toast that can open the draft.
+ */
+export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvoiceLine {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { timeZone } = useDeviceLocale();
+  const navigation = useStackNavigation();
+  const runWrite = useDatabaseWrite();
+  const showToast = useToast();
+
+  return async (description, invoiceId) => {
+    const line = { ...amounts, description };
+    const write = await runWrite((database) =>
+      addLineToDraft(database, {
+        invoiceId,
+        currency,
+        line,
+        timestamp: clock.getTimestamp(),
+        timeZone,
+      }),
+    );
+    if (write.status === 'error') {
+      return false;
+    }
+    const addition = write.value;
+    if (addition.status === 'error') {
+      showToast({ message: t('price.errors.draftUnavailable'), isError: true });
+      return false;
+    }
+    const openDraft = () => navigation.push('InvoiceEditor', { invoiceId: addition.value });
+    showToast({
+      message: t('price.itemAdded'),
+      action: { label: t('price.openDraft'), onPress: openDraft },
+    });
+    return true;
+  };
+}

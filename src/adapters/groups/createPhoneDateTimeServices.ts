@@ -1,5 +1,10 @@
 import type { DateTimeServices } from '../../services/groups/DateTimeServices';
+import { createPhoneDateTimePicker } from '../createPhoneDateTimePicker';
+import { createPhoneNotificationScheduler } from '../createPhoneNotificationScheduler';
 
 export function createPhoneDateTimeServices(): DateTimeServices {
-  return {};
+  return {
+    dateTimePicker: createPhoneDateTimePicker(),
+    notificationScheduler: createPhoneNotificationScheduler(),
+  };
 }

@@ -1,3 +1,5 @@
+import { MINUTE_MS, MINUTES_PER_HOUR } from '../dates/timeUnits';
+
 export const OCCURRENCES = ['first', 'second'] as const;
 
 export type Occurrence = (typeof OCCURRENCES)[number];
@@ -21,4 +23,12 @@ export function toUtcTimestamp({ date, time }: WallTime): number {
 export function fromUtcTimestamp(timestamp: number): WallTime {
   const isoText = new Date(timestamp).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+export function createWallTime(date: string, minuteOfDay: number): WallTime {
+  return fromUtcTimestamp(toUtcTimestamp({ date, time: '00:00' }) + minuteOfDay * MINUTE_MS);
+}
+
+export function getMinuteOfDay({ time }: WallTime): number {
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }

@@ -1,6 +1,6 @@
-import { HOUR_MS, HOURS_PER_DAY } from '../dates/timeUnits';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../dates/timeUnits';
 import { resolveWallTime } from './resolveWallTime';
-import { fromUtcTimestamp, toUtcTimestamp, type WallTime } from './WallTime';
+import { createWallTime, toUtcTimestamp, type WallTime } from './WallTime';
 import { getOffsetMs } from './zoneRules';
 
 export const DAY_PERIODS = ['working', 'waking', 'night'] as const;
@@ -32,8 +32,7 @@ function findEarliestTimestamp(wallTime: WallTime, zone: string): number {
 
 /** Returns the instants of 00:00 to 23:00 on `date`. A skipped hour takes the time after the gap. */
 export function listHourTimestamps(date: string, zone: string): number[] {
-  const midnightMs = toUtcTimestamp({ date, time: '00:00' });
   return Array.from({ length: HOURS_PER_DAY }, (_, hour) =>
-    findEarliestTimestamp(fromUtcTimestamp(midnightMs + hour * HOUR_MS), zone),
+    findEarliestTimestamp(createWallTime(date, hour * MINUTES_PER_HOUR), zone),
   );
 }

@@ -1,9 +1,50 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ToolScreen } from '../../ui/screen/ToolScreen';
+import type { StackScreenProps } from '../../common/routes/routes';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { BetweenSection } from './difference/BetweenSection';
+import { ShiftSection } from './difference/ShiftSection';
+import { useDifferenceForm } from './difference/useDifferenceForm';
+import { ScheduleSection } from './schedule/ScheduleSection';
+import { useCurrentMinute } from './useCurrentMinute';
+import { SECTION_IDS, useSectionId } from './useSectionId';
+import { useZonesForm } from './zones/useZonesForm';
+import { ZonesSection } from './zones/ZonesSection';
 
-export function DateTimeScreen(): ReactElement {
+/** Holds the forms, so that their values survive a change of sub-tab. */
+export function DateTimeScreen({ route }: StackScreenProps<'date'>): ReactElement {
   const { t } = useTranslation();
-  return <ToolScreen title={t('tools.date')} />;
+  const now = useCurrentMinute();
+  const inputs = route.params?.inputs;
+  const zonesForm = useZonesForm(inputs?.mode === 'zones' ? inputs : undefined, now);
+  const differenceForm = useDifferenceForm(inputs?.mode === 'zones' ? undefined : inputs, now);
+  const [sectionId, setSectionId] = useSectionId(route.params);
+
+  const tabs = (
+    <SegmentedControl
+      options={SECTION_IDS.map((id) => ({ value: id, label: t(`dateTime.sections.${id}`) }))}
+      value={sectionId}
+      onChange={setSectionId}
+    />
+  );
+
+  switch (sectionId) {
+    case 'zones':
+      return (
+        <ZonesSection
+          tabs={tabs}
+          form={zonesForm}
+          onReminderSaved={() => setSectionId('schedule')}
+        />
+      );
+    case 'difference':
+      return differenceForm.values.mode === 'between' ? (
+        <BetweenSection tabs={tabs} form={differenceForm} />
+      ) : (
+        <ShiftSection tabs={tabs} form={differenceForm} />
+      );
+    case 'schedule':
+      return <ScheduleSection tabs={tabs} />;
+  }
 }

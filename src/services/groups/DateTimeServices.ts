@@ -1,1 +1,7 @@
-export type DateTimeServices = Record<never, never>;
+import type { DateTimePicker } from '../DateTimePicker';
+import type { NotificationScheduler } from '../NotificationScheduler';
+
+export interface DateTimeServices {
+  dateTimePicker: DateTimePicker;
+  notificationScheduler: NotificationScheduler;
+}

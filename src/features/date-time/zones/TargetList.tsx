@@ -1,0 +1,76 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { listHourTimestamps } from '../../../domain/zones/dayPeriods';
+import { getLocationKey, type ZoneLocation } from '../../../domain/zones/ZoneLocation';
+import { Chip } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import { useToast } from '../../../ui/overlays/ToastContext';
+import { KEY_GAP } from '../../../ui/theme/metrics';
+import { HourStripLegend } from './HourStrip';
+import { TargetListSheet } from './TargetListSheet';
+import { TargetRow } from './TargetRow';
+import type { ZonesForm } from './useZonesForm';
+
+export function TargetList({ form }: { form: ZonesForm }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [isEditing, setIsEditing] = useState(false);
+  const { source, wallTime, targets } = form.inputs;
+  const hourTimestamps = useMemo(
+    () => listHourTimestamps(wallTime.date, source.zone),
+    [wallTime.date, source.zone],
+  );
+
+  function deleteTarget(target: ZoneLocation) {
+    const index = targets.indexOf(target);
+    form.setTargets(targets.filter((otherTarget) => otherTarget !== target));
+    setIsEditing(isEditing && targets.length > 1);
+    showToast({
+      message: t('common.deleted'),
+      action: { label: t('common.undo'), onPress: () => form.insertTarget(target, index) },
+    });
+  }
+
+  if (targets.length === 0) {
+    return <EmptyState icon={Globe} title={t('zones.empty')} message={t('zones.emptyHint')} />;
+  }
+  return (
+    <>
+      {targets.map((target) => (
+        <TargetRow
+          key={getLocationKey(target)}
+          target={target}
+          form={form}
+          hourTimestamps={hourTimestamps}
+          onPress={() => setIsEditing(true)}
+          onDelete={() => deleteTarget(target)}
+        />
+      ))}
+      <View style={styles.footer}>
+        <HourStripLegend />
+        <Chip size="small" text={t('zones.editList')} onPress={() => setIsEditing(true)} />
+      </View>
+      {isEditing && (
+        <TargetListSheet
+          targets={targets}
+          onReorder={form.setTargets}
+          onDelete={deleteTarget}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingStart: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: KEY_GAP,
+  },
+});

@@ -1,0 +1,88 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
+import { convertTime } from '../../../domain/zones/convertTime';
+import { getDayPeriod } from '../../../domain/zones/dayPeriods';
+import { getMinuteOfDay } from '../../../domain/zones/WallTime';
+import type { ZoneLocation } from '../../../domain/zones/ZoneLocation';
+import { RowGroup } from '../../../ui/Card';
+import { SwipeableRow } from '../../../ui/SwipeableRow';
+import { Text } from '../../../ui/Text';
+import { GUTTER, KEY_GAP } from '../../../ui/theme/metrics';
+import { Touchable } from '../../../ui/Touchable';
+import { describeConversion } from './describeConversion';
+import { HourStrip } from './HourStrip';
+import type { ZonesForm } from './useZonesForm';
+
+const NO_VALUE = '–';
+
+interface TargetRowProps {
+  target: ZoneLocation;
+  form: ZonesForm;
+  hourTimestamps: number[];
+  onPress: () => void;
+  onDelete: () => void;
+}
+
+export function TargetRow({
+  target,
+  form: { inputs, timestamp },
+  hourTimestamps,
+  onPress,
+  onDelete,
+}: TargetRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useDateTimeFormatters();
+  const conversion =
+    timestamp === null ? null : convertTime(timestamp, inputs.source.zone, target.zone);
+  const name = formatters.formatLocation(target);
+  const timeText = conversion ? formatters.formatClockTime(conversion.wallTime) : NO_VALUE;
+  const description = conversion ? describeConversion(conversion, formatters, t) : NO_VALUE;
+  const periodName =
+    timestamp === null ? undefined : t(`zones.periods.${getDayPeriod(timestamp, target.zone)}`);
+
+  return (
+    <RowGroup>
+      <SwipeableRow
+        actions={[{ label: t('common.delete'), icon: Trash, color: 'danger', onPress: onDelete }]}
+      >
+        {(accessibilityProps) => (
+          <Touchable
+            {...accessibilityProps}
+            label={conversion ? `${name}, ${timeText}, ${description}` : name}
+            accessibilityHint={periodName}
+            onPress={onPress}
+            style={styles.row}
+          >
+            <View style={styles.summary}>
+              <View style={styles.location}>
+                <Text variant="bodyStrong">{name}</Text>
+                <Text variant="caption" color="textMuted">
+                  {description}
+                </Text>
+              </View>
+              <Text variant="title" isTabular style={styles.time}>
+                {timeText}
+              </Text>
+            </View>
+            <HourStrip
+              hourTimestamps={hourTimestamps}
+              zone={target.zone}
+              minuteOfDay={getMinuteOfDay(inputs.wallTime)}
+            />
+          </Touchable>
+        )}
+      </SwipeableRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 10, gap: 4 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
+  location: { flex: 1 },
+  time: { fontSize: 28, fontWeight: '600' },
+});

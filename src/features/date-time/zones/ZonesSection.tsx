@@ -1,0 +1,73 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
+import { ResultActions } from '../../../common/result-actions/ResultActions';
+import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { ToolScreen } from '../../../ui/screen/ToolScreen';
+import { ClockChangeNotice } from '../fields/ClockChangeNotice';
+import { LocationPicker } from '../fields/LocationPicker';
+import { ReminderEditor } from '../schedule/ReminderEditor';
+import { createZonesResult } from './createZonesResult';
+import { SourceCard } from './SourceCard';
+import { TargetList } from './TargetList';
+import type { ZonesForm } from './useZonesForm';
+
+interface ZonesSectionProps {
+  tabs: ReactElement;
+  form: ZonesForm;
+  onReminderSaved: () => void;
+}
+
+export function ZonesSection({ tabs, form, onReminderSaved }: ZonesSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const result = createZonesResult(form, useDateTimeFormatters(), t);
+  const [openSheet, setOpenSheet] = useState<'zonePicker' | 'reminderEditor' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const { source, wallTime, targets } = form.inputs;
+
+  return (
+    <ToolScreen
+      title={t('tools.date')}
+      tabs={tabs}
+      headerActions={<ResultActions result={result} placement="header" />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('zones.add')}
+            onPress={() => setOpenSheet('zonePicker')}
+          />
+          <Button
+            icon={Bell}
+            label={t('zones.remindMe')}
+            onPress={() => setOpenSheet('reminderEditor')}
+          />
+        </ButtonRow>
+      }
+    >
+      <SourceCard form={form} />
+      <ClockChangeNotice wallTime={wallTime} zone={source.zone} onChange={form.setWallTime} />
+      <TargetList form={form} />
+      {openSheet === 'zonePicker' && (
+        <LocationPicker
+          title={t('zones.add')}
+          selectedLocations={targets}
+          onSelect={(target) => form.insertTarget(target, 0)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'reminderEditor' && (
+        <ReminderEditor
+          draft={{ location: source, wallTime: form.isFollowingClock ? undefined : wallTime }}
+          onSaved={onReminderSaved}
+          onClose={closeSheet}
+        />
+      )}
+    </ToolScreen>
+  );
+}

@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { getCachedValue } from './getCachedValue';
 import { add, divide, multiply, negate, subtract } from './real/arithmetic';
-import { getCachedResult } from './real/getCachedResult';
 import { assertExponentInRange } from './real/magnitudeLimits';
 import { parseLiteral } from './real/parseLiteral';
 import {
@@ -23,7 +23,7 @@ import {
   calculateSine,
   calculateTangent,
 } from './real/trigonometry';
-import type { AngleMode, BinaryNode, ConstantName, FunctionName, SyntaxNode } from './syntax';
+import type { AngleMode, BinaryNode, ConstantName, SyntaxNode, UnaryOperator } from './syntax';
 
 interface EvaluationContext {
   precision: Precision;
@@ -34,8 +34,8 @@ interface EvaluationContext {
 
 const HUNDRED = new Fraction(100n);
 
-const FUNCTIONS: Record<
-  FunctionName,
+const UNARY_OPERATIONS: Record<
+  UnaryOperator,
   (operand: Real, precision: Precision, angleMode: AngleMode) => Real
 > = {
   sin: calculateSine,
@@ -47,35 +47,37 @@ const FUNCTIONS: Record<
   ln: calculateNaturalLog,
   log: calculateCommonLog,
   '√': calculateSquareRoot,
+  '−': negate,
+  '!': calculateFactorial,
+  '%': (operand, precision) => divide(operand, HUNDRED, precision),
 };
 
-const OPERATIONS = { '+': add, '−': subtract, '×': multiply, '÷': divide };
+const BINARY_OPERATIONS = {
+  '+': add,
+  '−': subtract,
+  '×': multiply,
+  '÷': divide,
+  '^': raiseToPower,
+};
 
 function isSum(node: SyntaxNode): node is BinaryNode {
   return node.kind === 'binary' && (node.operator === '+' || node.operator === '−');
 }
 
 function isPercentage(node: SyntaxNode): boolean {
-  if (node.kind === 'negation') {
-    return isPercentage(node.operand);
+  if (node.kind === 'unary') {
+    return node.operator === '%' || (node.operator === '−' && isPercentage(node.operand));
   }
-  return (
-    node.kind === 'percent' || (isSum(node) && isPercentage(node.right) && isPercentage(node.left))
-  );
+  return isSum(node) && isPercentage(node.right) && isPercentage(node.left);
 }
 
 function evaluateBinary(node: BinaryNode, context: EvaluationContext): Real {
   const { precision } = context;
   const left = evaluateTree(node.left, context);
   const right = evaluateTree(node.right, context);
-  if (node.operator === '^') {
-    return getCachedResult('^', [left, right], precision, () =>
-      raiseToPower(left, right, precision),
-    );
-  }
   // 200 + 25% adds 25% of 200, while 10% + 5% is 15%.
   const isPercentageOfLeft = isSum(node) && isPercentage(node.right) && !isPercentage(node.left);
-  return OPERATIONS[node.operator](
+  return BINARY_OPERATIONS[node.operator](
     left,
     isPercentageOfLeft ? multiply(left, right, precision) : right,
     precision,
@@ -86,44 +88,37 @@ function evaluateConstant(name: ConstantName, { precision, answer }: EvaluationC
   if (name === 'Ans') {
     return answer;
   }
-  return getCachedResult(name, [], precision, () =>
-    name === 'π' ? calculatePi(precision) : calculateExponential(ONE, precision),
-  );
-}
-
-function evaluateCall(
-  name: FunctionName,
-  operand: Real,
-  { precision, angleMode }: EvaluationContext,
-): Real {
-  return getCachedResult(`${name} ${angleMode}`, [operand], precision, () =>
-    FUNCTIONS[name](operand, precision, angleMode),
-  );
+  return name === 'π' ? calculatePi(precision) : calculateExponential(ONE, precision);
 }
 
 function evaluateNode(node: SyntaxNode, context: EvaluationContext): Real {
   switch (node.kind) {
     case 'number':
-      return parseLiteral(node.literal);
+      return parseLiteral(node.text);
     case 'constant':
-      return evaluateConstant(node.name, context);
+      return evaluateConstant(node.text, context);
+    case 'unary':
+      return UNARY_OPERATIONS[node.operator](
+        evaluateTree(node.operand, context),
+        context.precision,
+        context.angleMode,
+      );
     case 'binary':
       return evaluateBinary(node, context);
-    case 'call':
-      return evaluateCall(node.name, evaluateTree(node.operand, context), context);
-    case 'negation':
-      return negate(evaluateTree(node.operand, context));
-    case 'factorial':
-      return calculateFactorial(evaluateTree(node.operand, context), context.precision);
-    case 'percent':
-      return divide(evaluateTree(node.operand, context), HUNDRED, context.precision);
   }
 }
 
 export function evaluateTree(node: SyntaxNode, context: EvaluationContext): Real {
-  const real = evaluateNode(node, context);
-  if (!isExact(real)) {
-    assertExponentInRange(real.value.e);
-  }
-  return real;
+  const { precision, angleMode, answer } = context;
+  return getCachedValue(
+    answer,
+    `${precision.ArithmeticDecimal.precision}${angleMode}${node.text}`,
+    () => {
+      const real = evaluateNode(node, context);
+      if (!isExact(real)) {
+        assertExponentInRange(real.value.e);
+      }
+      return real;
+    },
+  );
 }

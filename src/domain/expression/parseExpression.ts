@@ -8,108 +8,97 @@
  * group   = "(" sum [ ")" ]                          ")" is optional at the end of the input.
  */
 import { ExpressionError } from './ExpressionError';
-import type { SyntaxNode, Token } from './syntax';
+import { createBinaryNode, createUnaryNode, type SyntaxNode, type Token } from './syntax';
 
 const MAX_GROUP_DEPTH = 100;
+const OPERAND_START_KINDS = ['number', 'constant', 'function', 'open'];
 const COMPLETE_NUMBER = /^(?:\d+\.?\d*|\.\d+)(?:E[+-]?\d+)?$/;
 
 interface TokenStream {
   tokens: Token[];
   index: number;
+  /** The token at `index`. */
+  token: Token | undefined;
   groupDepth: number;
 }
 
-/** Consumes and returns the next token's text if it is one of `texts`. */
-function acceptToken<Text extends string>(
-  stream: TokenStream,
-  texts: readonly Text[],
-): Text | undefined {
-  const text = stream.tokens[stream.index]?.text as Text;
-  if (!texts.includes(text)) {
-    return undefined;
-  }
+function skipToken(stream: TokenStream): TokenStream {
   stream.index += 1;
-  return text;
-}
-
-function startsOperand({ tokens, index }: TokenStream): boolean {
-  const kind = tokens[index]?.kind;
-  return kind === 'number' || kind === 'constant' || kind === 'function' || kind === 'open';
+  stream.token = stream.tokens[stream.index];
+  return stream;
 }
 
 function parseSum(stream: TokenStream): SyntaxNode {
-  let left = parseProduct(stream);
+  let node = parseProduct(stream);
   for (;;) {
-    const operator = acceptToken(stream, ['+', '−']);
-    if (operator === undefined) {
-      return left;
+    const operator = stream.token?.text;
+    if (operator !== '+' && operator !== '−') {
+      return node;
     }
-    left = { kind: 'binary', operator, left, right: parseProduct(stream) };
+    node = createBinaryNode(node, operator, parseProduct(skipToken(stream)));
   }
 }
 
 function parseProduct(stream: TokenStream): SyntaxNode {
-  let left = parseSigned(stream);
+  let node = parseSigned(stream);
   for (;;) {
-    const operator = startsOperand(stream) ? '×' : acceptToken(stream, ['×', '÷']);
-    if (operator === undefined) {
-      return left;
+    const { token } = stream;
+    if (token?.text === '×' || token?.text === '÷') {
+      node = createBinaryNode(node, token.text, parseSigned(skipToken(stream)));
+    } else if (token !== undefined && OPERAND_START_KINDS.includes(token.kind)) {
+      node = createBinaryNode(node, '×', parsePower(stream));
+    } else {
+      return node;
     }
-    left = { kind: 'binary', operator, left, right: parseSigned(stream) };
   }
 }
 
 function parseSigned(stream: TokenStream): SyntaxNode {
-  const sign = acceptToken(stream, ['+', '−']);
-  if (sign === undefined) {
-    return parsePower(stream);
+  switch (stream.token?.text) {
+    case '+':
+      return parseSigned(skipToken(stream));
+    case '−':
+      return createUnaryNode('−', parseSigned(skipToken(stream)));
+    default:
+      return parsePower(stream);
   }
-  const operand = parseSigned(stream);
-  return sign === '−' ? { kind: 'negation', operand } : operand;
 }
 
 function parsePower(stream: TokenStream): SyntaxNode {
-  const left = parsePostfix(stream);
-  const operator = acceptToken(stream, ['^']);
-  return operator === undefined
-    ? left
-    : { kind: 'binary', operator, left, right: parseSigned(stream) };
+  const base = parsePostfix(stream);
+  return stream.token?.text === '^'
+    ? createBinaryNode(base, '^', parseSigned(skipToken(stream)))
+    : base;
 }
 
 function parsePostfix(stream: TokenStream): SyntaxNode {
-  let operand = parsePrimary(stream);
-  for (;;) {
-    const operator = acceptToken(stream, ['!', '%']);
-    if (operator === undefined) {
-      return operand;
-    }
-    operand = { kind: operator === '!' ? 'factorial' : 'percent', operand };
+  let node = parsePrimary(stream);
+  while (stream.token?.kind === 'postfix') {
+    node = createUnaryNode(stream.token.text, node);
+    skipToken(stream);
   }
+  return node;
 }
 
 function parsePrimary(stream: TokenStream): SyntaxNode {
-  const token = stream.tokens[stream.index];
-  stream.index += 1;
+  const { token } = stream;
+  const nextKind = skipToken(stream).token?.kind;
   switch (token?.kind) {
     case 'number':
-      if (!COMPLETE_NUMBER.test(token.text)) {
-        throw new ExpressionError('invalidNumber');
-      }
       // "1E2.5" must not be read as 1E2 × 0.5.
-      if (stream.tokens[stream.index]?.kind === 'number') {
+      if (!COMPLETE_NUMBER.test(token.text) || nextKind === 'number') {
         throw new ExpressionError('invalidNumber');
       }
-      return { kind: 'number', literal: token.text };
+      return token;
     case 'constant':
-      return { kind: 'constant', name: token.text };
+      return token;
     case 'open':
       return parseGroup(stream);
     case 'function':
-      return {
-        kind: 'call',
-        name: token.text,
-        operand: acceptToken(stream, ['(']) ? parseGroup(stream) : parseSigned(stream),
-      };
+      return createUnaryNode(
+        token.text,
+        nextKind === 'open' ? parsePrimary(stream) : parseSigned(stream),
+      );
     default:
       throw new ExpressionError('invalidSyntax');
   }
@@ -122,7 +111,9 @@ function parseGroup(stream: TokenStream): SyntaxNode {
     throw new ExpressionError('tooDeeplyNested');
   }
   const content = parseSum(stream);
-  acceptToken(stream, [')']);
+  if (stream.token?.kind === 'close') {
+    skipToken(stream);
+  }
   stream.groupDepth -= 1;
   return content;
 }
@@ -137,9 +128,9 @@ export function isIncomplete(tokens: Token[]): boolean {
 }
 
 export function parseExpression(tokens: Token[]): SyntaxNode {
-  const stream = { tokens, index: 0, groupDepth: 0 };
+  const stream = { tokens, index: 0, token: tokens[0], groupDepth: 0 };
   const tree = parseSum(stream);
-  if (stream.index < tokens.length) {
+  if (stream.token !== undefined) {
     throw new ExpressionError('invalidSyntax');
   }
   return tree;

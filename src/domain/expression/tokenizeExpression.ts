@@ -37,21 +37,25 @@ const TOKENS_BY_SPELLING = new Map(
   ),
 );
 
-/** Captures a mantissa and its exponent, or matches a name or any other single character. */
+/** A number with its exponent, a name, or any other single character. */
 const TOKEN_PATTERN =
-  /([\d.,٫](?:[\d.,٫٬']| (?=\d))*)(E[+-]?\d*|e[+-]?\d+)?|(?:arc|a)?(?:sin|cos|tan)(?:⁻¹)?|sqrt|ln|log|pi|[Aa]ns|\S/g;
+  /[\d.,٫][\d.,٫٬']*(?: \d[\d.,٫]*)*(?:E[+-]?\d*|e[+-]?\d+)?|(?:arc|a)?(?:sin|cos|tan)(?:⁻¹)?|sqrt|ln|log|pi|[Aa]ns|\S/g;
 
-const PLAIN_MANTISSA = /^\d*\.?\d*$/;
+const CANONICAL_NUMBER = /^\d*\.?\d*$/;
 
-function readMantissa(text: string, decimalSeparator: DecimalSeparator): string {
-  if (decimalSeparator === 'dot' && PLAIN_MANTISSA.test(text)) {
+function readNumber(text: string, decimalSeparator: DecimalSeparator): string {
+  if (decimalSeparator === 'dot' && CANONICAL_NUMBER.test(text)) {
     return text;
   }
-  const parsed = parseNumberInput(text, decimalSeparator);
+  if (!/\d/.test(text)) {
+    throw new ExpressionError('unknownCharacter');
+  }
+  const [mantissa = '', exponent] = text.split(/e/i);
+  const parsed = parseNumberInput(mantissa, decimalSeparator);
   if (parsed.status === 'error') {
     throw new ExpressionError('invalidNumber');
   }
-  return parsed.value;
+  return exponent === undefined ? parsed.value : `${parsed.value}E${exponent}`;
 }
 
 /** Splits `expression` into tokens. A number token may be unfinished, as "." and "1E" are. */
@@ -62,16 +66,9 @@ export function tokenizeExpression(
   if (expression.length > MAX_EXPRESSION_LENGTH) {
     throw new ExpressionError('tooLong');
   }
-  return Array.from(normalizeDigits(expression).matchAll(TOKEN_PATTERN), (match) => {
-    const mantissa = match[1];
-    if (mantissa !== undefined) {
-      const exponent = match[2]?.toUpperCase() ?? '';
-      return { kind: 'number', text: readMantissa(mantissa, decimalSeparator) + exponent };
-    }
-    const token = TOKENS_BY_SPELLING.get(match[0]);
-    if (token === undefined) {
-      throw new ExpressionError('unknownCharacter');
-    }
-    return token;
-  });
+  const texts = normalizeDigits(expression).match(TOKEN_PATTERN) ?? [];
+  return texts.map(
+    (text) =>
+      TOKENS_BY_SPELLING.get(text) ?? { kind: 'number', text: readNumber(text, decimalSeparator) },
+  );
 }

@@ -1,5 +1,6 @@
 import type { NumberWordsServices } from '../../services/groups/NumberWordsServices';
+import { createPhoneSpeechSynthesizer } from '../createPhoneSpeechSynthesizer';
 
 export function createPhoneNumberWordsServices(): NumberWordsServices {
-  return {};
+  return { speechSynthesizer: createPhoneSpeechSynthesizer() };
 }

@@ -47,7 +47,10 @@ const LOADERS: Record<WordsLanguage, () => Grammar> = {
   'zh-Hant': () => require('./languages/traditionalChinese').traditionalChinese,
 };
 
+const loadedGrammars: Partial<Record<WordsLanguage, Grammar>> = {};
+
 /** A language's module is evaluated on first use. */
 export function loadGrammar(language: WordsLanguage): Grammar {
-  return LOADERS[language]();
+  loadedGrammars[language] ??= LOADERS[language]();
+  return loadedGrammars[language];
 }

@@ -1,1 +1,5 @@
-export type NumberWordsServices = Record<never, never>;
+import type { SpeechSynthesizer } from '../SpeechSynthesizer';
+
+export interface NumberWordsServices {
+  speechSynthesizer: SpeechSynthesizer;
+}

@@ -6,27 +6,30 @@ import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter
 
 const CORRECTIONS: RuleLayer = {
   masculine: {
+    // Counting and compounds use "jedna" in every gender. CLDR has "dvacet jeden miliónů".
+    1: 'jedna',
+    1e6: 'jeden milión[ >>]',
+    1e12: 'jeden bilión[ >>]',
     // "Tisíc" is masculine. CLDR has "jedna tisíc" and "dvě tisíce".
     1e3: 'tisíc[ >>]',
     2e3: '<< tisíce[ >>]',
     5e3: '<< tisíc[ >>]',
     // "Miliarda" is feminine. CLDR has "jeden miliarda" and "pět miliardů".
-    1e9: '<%feminine< miliarda[ >>]',
+    1e9: 'jedna miliarda[ >>]',
     2e9: '<%feminine< miliardy[ >>]',
     5e9: '<< miliard[ >>]',
   },
+  // Only 1 and 2 themselves agree with the noun: "dvě koruny", but "dvacet dva korun".
+  jeden: { 0: '=%masculine=', 1: 'jeden', 2: '=%masculine=' },
+  jedna: { 0: '=%feminine=', 3: '=%masculine=' },
+  jedno: { 0: '=%neuter=', 3: '=%masculine=' },
 };
 
 const CENT: Noun = ['cent', 'centy', 'centů'];
 
-/** Before a genitive plural, a compound ends in "jedna" or "dva" in every gender. */
-function joinCount(numeral: string, nounForm: string): string {
-  return `${numeral.replace(/ (jeden|jedno)$/, ' jedna').replace(/ dvě$/, ' dva')} ${nounForm}`;
-}
-
 export const czech: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('cs'), CORRECTIONS]),
-  genders: { feminine: /^pence|^\S+[aá]( |$)/, neuter: /^\S+[oé]( |$)/ },
+  genders: { jedna: /^pence|^\S+[aá]( |$)/, jedno: /^\S+[oé]( |$)/, jeden: /./ },
   selectPlural: selectCzechPlural,
   minusPrefix: 'minus ',
   spellDecimal: spellDecimalsAsFraction({
@@ -35,7 +38,6 @@ export const czech: Grammar = {
     hundredths: ['setina', 'setiny', 'setin'],
   }),
   conjunction: ' a ',
-  joinCount,
   currencies: {
     CZK: { unit: ['koruna', 'koruny', 'korun'], subunit: ['haléř', 'haléře', 'haléřů'] },
     EUR: { unit: ['euro', 'eura', 'eur'], subunit: CENT },

@@ -4,10 +4,12 @@ import type { Grammar } from '../Grammar';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
 const CORRECTIONS: RuleLayer = {
-  masculine: { 0: '=%common=' },
-  // CLDR's common gender has "tusinde", and lacks the "en" of "en million".
+  // CLDR omits "et", which makes 1,100 "tusind hundrede".
+  neuter: { 100: 'ethundrede[ og >>]', 1e3: 'et tusind[ >%and-small-n>]' },
+  // Its common gender also has "tusinde", and lacks the "en" of "en million".
   common: {
-    1e3: 'tusind[ >%and-small>]',
+    100: 'ethundrede[ og >>]',
+    1e3: 'et tusind[ >%and-small>]',
     2e3: '<%neuter< tusind[ >%and-small>]',
     1e6: 'en million[ >>]',
     1e9: 'en milliard[ >>]',
@@ -17,7 +19,7 @@ const CORRECTIONS: RuleLayer = {
 
 export const danish: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('da'), CORRECTIONS]),
-  genders: { neuter: /pund$/ },
+  genders: { neuter: /pund$/, common: /./ },
   minusPrefix: 'minus ',
   spellDecimal: spellDecimalsAsInteger(' komma '),
   conjunction: ' og ',

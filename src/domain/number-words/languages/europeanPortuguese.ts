@@ -1,8 +1,9 @@
+import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
 import type { Grammar } from '../Grammar';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
-import { CENTIMO, portuguese, PORTUGUESE_RULES } from './portuguese';
+import { CENTIMO, portuguese } from './portuguese';
 
-/** Portugal uses the long scale: 10^9 is "mil milhões". */
+/** Portugal spells three teens differently, and uses the long scale: 10^9 is "mil milhões". */
 const EUROPEAN_RULES: RuleLayer = {
   masculine: {
     16: 'dezasseis',
@@ -19,7 +20,7 @@ const EUROPEAN_RULES: RuleLayer = {
 
 export const europeanPortuguese: Grammar = {
   ...portuguese,
-  formatInteger: createRuleFormatter([...PORTUGUESE_RULES, EUROPEAN_RULES]),
+  formatInteger: createRuleFormatter([loadSpelloutRules('pt'), EUROPEAN_RULES]),
   currencies: {
     ...portuguese.currencies,
     EUR: { unit: ['euro', 'euros'], subunit: CENTIMO },

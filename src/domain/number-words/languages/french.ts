@@ -16,8 +16,12 @@ const CORRECTIONS: RuleLayer = { masculine: SCALE_RULES, feminine: SCALE_RULES }
 const CENT: Noun = ['cent', 'cents'];
 const CENTIME: Noun = ['centime', 'centimes'];
 
+const formatHyphenatedInteger = createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]);
+
 export const french: Grammar = {
-  formatInteger: createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]),
+  // CLDR's "vingt-et-un" is the 1990 spelling, while its other numbers are traditional.
+  formatInteger: (value, ruleSetName) =>
+    formatHyphenatedInteger(value, ruleSetName).replace(/-et-/g, ' et '),
   genders: { feminine: /^(couronne|gourde|hryvnia|livre|pataca|roupie)/ },
   selectPlural: selectSingularBelowTwo,
   minusPrefix: 'moins ',

@@ -2,7 +2,19 @@ import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
 import { spellDecimalsAsDigits } from '../decimalSpellers';
 import type { Grammar } from '../Grammar';
 import type { PluralCategory } from '../pluralRules';
-import { createRuleFormatter } from '../rbnf/createRuleFormatter';
+import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
+
+// CLDR has "einhunderteine Millionen".
+const SCALE_RULES = {
+  2e6: '<%feminine< $(cardinal,one{Million}other{Millionen})$[ >>]',
+  2e9: '<%feminine< $(cardinal,one{Milliarde}other{Milliarden})$[ >>]',
+  2e12: '<%feminine< $(cardinal,one{Billion}other{Billionen})$[ >>]',
+};
+const CORRECTIONS: RuleLayer = {
+  numbering: SCALE_RULES,
+  masculine: SCALE_RULES,
+  feminine: SCALE_RULES,
+};
 
 /** A numeral that ends in an inflected "ein" takes the singular: "einhunderteine Krone". */
 function selectPlural(count: bigint): PluralCategory {
@@ -10,7 +22,7 @@ function selectPlural(count: bigint): PluralCategory {
 }
 
 export const german: Grammar = {
-  formatInteger: createRuleFormatter([loadSpelloutRules('de')]),
+  formatInteger: createRuleFormatter([loadSpelloutRules('de'), CORRECTIONS], selectPlural),
   genders: { feminine: /(sche|ble) |Rupie/ },
   selectPlural,
   minusPrefix: 'minus ',

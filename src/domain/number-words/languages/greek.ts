@@ -15,8 +15,14 @@ const CORRECTIONS: RuleLayer = {
   neuter: SPELLING_RULES,
 };
 
-/** Text in capitals drops its accents. Where the accent split a diphthong, a diaeresis does. */
+/**
+ * An initial capital keeps its accent ("Ένα"), but text in capitals has none. Where the accent
+ * separated two vowels, a diaeresis replaces it.
+ */
 function toUpperCase(text: string): string {
+  if (text.length === 1) {
+    return text.toUpperCase();
+  }
   return text
     .replace(/άι/g, 'αϊ')
     .toUpperCase()
@@ -31,8 +37,7 @@ export const greek: Grammar = {
   minusPrefix: 'μείον ',
   spellDecimal: spellDecimalsAsInteger(' κόμμα '),
   conjunction: ' και ',
-  // A lone initial capital keeps its accent: "Ένα".
-  toUpperCase: (text) => (text.length === 1 ? text.toUpperCase() : toUpperCase(text)),
+  toUpperCase,
   currencies: {
     EUR: { unit: ['ευρώ'], subunit: ['λεπτό', 'λεπτά'] },
     GBP: { unit: ['λίρα Αγγλίας', 'λίρες Αγγλίας'], subunit: ['πένα', 'πένες'] },

@@ -4,17 +4,15 @@ import { spellDecimalsAsInteger } from '../decimalSpellers';
 import type { Grammar, Noun } from '../Grammar';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
-// A final "tre" takes an accent after a thousand too. CLDR has "milletre".
-const THOUSAND_RULES = {
-  1e3: 'mille[>%after-thousand>]',
-  2e3: '<%msc-no-final<mila[>%after-thousand>]',
-};
-
 const CORRECTIONS: RuleLayer = {
-  numbering: THOUSAND_RULES,
+  // A final "tre" takes an accent after a thousand too. CLDR has "milletre".
+  numbering: { 1e3: 'mille[>%after-thousand>]', 2e3: '<%msc-no-final<mila[>%after-thousand>]' },
   'after-thousand': { 1: '=%numbering=', 3: 'tré', 4: '=%numbering=' },
   // Inside a word "tre" has no accent. CLDR has "centoventitrémila".
   'msc-with-o-nofinal': { 20: 'o=%msc-no-final=', 80: '=%msc-no-final=', 90: 'o=%msc-no-final=' },
+  // "Uno" stays whole before a scale word. CLDR mixes "ventunmila" and "centounomila".
+  'msc-with-a': { 1: 'uno' },
+  'msc-with-i': { 1: 'uno' },
   // Only 1 itself agrees with the noun. CLDR has the archaic "ventuna sterline".
   un: { 0: '=%numbering=', 1: 'un', 2: '=%numbering=' },
   una: { 0: '=%numbering=', 1: 'una', 2: '=%numbering=' },

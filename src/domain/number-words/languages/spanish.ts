@@ -2,14 +2,19 @@ import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
 import { joinMillionsWith } from '../countJoiners';
 import { spellDecimalsAsInteger } from '../decimalSpellers';
 import type { Grammar, Noun } from '../Grammar';
-import { createRuleFormatter } from '../rbnf/createRuleFormatter';
+import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
+
+const CORRECTIONS: RuleLayer = {
+  // The thousands agree with a feminine noun. CLDR has "doscientos mil libras".
+  feminine: { 2e3: '<< mil[ >>]' },
+};
 
 const CENTAVO: Noun = ['centavo', 'centavos'];
 const CENTESIMO: Noun = ['centésimo', 'centésimos'];
 const CENTIMO: Noun = ['céntimo', 'céntimos'];
 
 export const spanish: Grammar = {
-  formatInteger: createRuleFormatter([loadSpelloutRules('es')]),
+  formatInteger: createRuleFormatter([loadSpelloutRules('es'), CORRECTIONS]),
   genders: { feminine: /^(corona|grivna|leona|libra|lira|pataca|rufiya|rupia|uguiya)/ },
   minusPrefix: 'menos ',
   spellDecimal: spellDecimalsAsInteger(' coma '),

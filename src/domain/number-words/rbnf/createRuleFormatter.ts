@@ -1,5 +1,5 @@
 import { selectSingularForOne, type PluralRule } from '../pluralRules';
-import { parseRule, type Rule, type Token } from './parseRule';
+import { parseRule, type Rule } from './parseRule';
 
 /** Rule bodies by descriptor, by rule set name. A null body removes the rule of an earlier layer. */
 export type RuleLayer = Record<string, Record<string, string | null>>;
@@ -7,14 +7,31 @@ export type RuleLayer = Record<string, Record<string, string | null>>;
 /** Spells a non-negative integer with the named rule set. */
 export type RuleFormatter = (value: bigint, ruleSetName: string) => string;
 
+interface RuleSet {
+  rules: Rule[];
+  cachedSpellings: Map<bigint, string>;
+}
+
+/** Every number is made of groups below this value, so their spellings are cached. */
+const CACHED_VALUE_LIMIT = 1000n;
+
 /** Returns the rules of `ruleSetName` in descending order of base value. */
-function parseRuleSet(ruleSetName: string, layers: RuleLayer[]): Rule[] {
+function parseRules(ruleSetName: string, layers: RuleLayer[]): Rule[] {
   const bodies = new Map(layers.flatMap((layer) => Object.entries(layer[ruleSetName] ?? {})));
   return Array.from(bodies)
     .flatMap(([descriptor, body]) =>
       body === null ? [] : parseRule(descriptor, body, ruleSetName),
     )
     .sort((first, second) => (first.baseValue < second.baseValue ? 1 : -1));
+}
+
+function findRule(rules: Rule[], value: bigint, ruleSetName: string): Rule {
+  for (const rule of rules) {
+    if (rule.baseValue <= value) {
+      return rule;
+    }
+  }
+  throw new Error(`Rule set "${ruleSetName}" has no rule for value ${value}`);
 }
 
 /**
@@ -25,37 +42,45 @@ export function createRuleFormatter(
   layers: RuleLayer[],
   selectPlural: PluralRule = selectSingularForOne,
 ): RuleFormatter {
-  const ruleSets: Record<string, Rule[]> = {};
+  const ruleSets: Record<string, RuleSet> = {};
 
-  function findRule(value: bigint, ruleSetName: string): Rule {
-    ruleSets[ruleSetName] ??= parseRuleSet(ruleSetName, layers);
-    const rule = ruleSets[ruleSetName].find(({ baseValue }) => baseValue <= value);
-    if (rule === undefined) {
-      throw new Error(`Rule set "${ruleSetName}" has no rule for value ${value}`);
+  function applyRule({ divisor, tokens, multipleTokens }: Rule, value: bigint): string {
+    const quotient = value / divisor;
+    const remainder = value % divisor;
+    let text = '';
+    for (const token of remainder === 0n ? multipleTokens : tokens) {
+      switch (token.kind) {
+        case 'text':
+          text += token.text;
+          break;
+        case 'quotient':
+          text += formatInteger(quotient, token.ruleSetName);
+          break;
+        case 'remainder':
+          text += formatInteger(remainder, token.ruleSetName);
+          break;
+        case 'value':
+          text += formatInteger(value, token.ruleSetName);
+          break;
+        case 'plural':
+          text += token.forms[selectPlural(quotient)];
+      }
     }
-    return rule;
-  }
-
-  function formatToken(token: Token, value: bigint, divisor: bigint): string {
-    switch (token.kind) {
-      case 'text':
-        return token.text;
-      case 'plural':
-        return token.forms[selectPlural(value / divisor)];
-      case 'quotient':
-        return formatInteger(value / divisor, token.ruleSetName);
-      case 'remainder':
-        return formatInteger(value % divisor, token.ruleSetName);
-      case 'value':
-        return formatInteger(value, token.ruleSetName);
-    }
+    return text;
   }
 
   function formatInteger(value: bigint, ruleSetName: string): string {
-    const { divisor, tokens, multipleTokens } = findRule(value, ruleSetName);
-    return (value % divisor === 0n ? multipleTokens : tokens)
-      .map((token) => formatToken(token, value, divisor))
-      .join('');
+    ruleSets[ruleSetName] ??= { rules: parseRules(ruleSetName, layers), cachedSpellings: new Map() };
+    const { rules, cachedSpellings } = ruleSets[ruleSetName];
+    if (value >= CACHED_VALUE_LIMIT) {
+      return applyRule(findRule(rules, value, ruleSetName), value);
+    }
+    let spelling = cachedSpellings.get(value);
+    if (spelling === undefined) {
+      spelling = applyRule(findRule(rules, value, ruleSetName), value);
+      cachedSpellings.set(value, spelling);
+    }
+    return spelling;
   }
 
   return formatInteger;

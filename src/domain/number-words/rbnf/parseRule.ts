@@ -9,7 +9,6 @@
  *   >> or >%name>   the remainder, in the same or the named rule set
  *   =%name=         the value itself, in the named rule set
  *   [text]          omitted when the remainder is 0
- *   [text|other]    "other" when the remainder is 0
  *   $(cardinal,one{…}few{…}other{…})$   the form that agrees with the quotient
  */
 import type { PluralCategory } from '../pluralRules';
@@ -23,12 +22,12 @@ export interface Rule {
   baseValue: bigint;
   divisor: bigint;
   tokens: Token[];
-  /** The tokens for a multiple of `divisor`, which differ in the bracketed text. */
+  /** The tokens for a multiple of `divisor`: `tokens` without the optional text. */
   multipleTokens: Token[];
 }
 
 const TOKEN = /(<[^<]*<|>[^>]*>|=[^=]*=|\$\(.*?\)\$)/;
-const OPTIONAL_TEXT = /\[([^|]*)\|?(.*)\]/;
+const OPTIONAL_TEXT = /\[(.*)\]/;
 
 function parsePluralForms(source: string): Record<PluralCategory, string> {
   const findForm = (category: PluralCategory) => source.split(`${category}{`)[1]?.split('}')[0];
@@ -76,6 +75,6 @@ export function parseRule(descriptor: string, body: string, ruleSetName: string)
     baseValue,
     divisor: calculateDivisor(baseValue, radix),
     tokens: parseTokens(body.replace(OPTIONAL_TEXT, '$1'), ruleSetName),
-    multipleTokens: parseTokens(body.replace(OPTIONAL_TEXT, '$2'), ruleSetName),
+    multipleTokens: parseTokens(body.replace(OPTIONAL_TEXT, ''), ruleSetName),
   };
 }

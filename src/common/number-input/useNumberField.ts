@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import {
   validateNumberInput,
   type NumberRules,
 } from '../../domain/numbers/validateNumberInput';
+import type { Formatters } from '../formatting/createFormatters';
 import { useFormatters } from '../formatting/useFormatters';
 
 const MAX_HINT_DIGITS = 20;
@@ -38,7 +40,7 @@ interface FieldContent {
 
 function createContent(
   value: string | null | undefined,
-  maxFractionDigits: number,
+  { maxFractionDigits = DEFAULT_MAX_FRACTION_DIGITS }: NumberRules,
   numberFormat: NumberFormat,
 ): FieldContent {
   if (!value) {
@@ -54,15 +56,13 @@ function createContent(
   return { text: formatPlainNumber(/e/i.test(value) ? decimal.toFixed() : value, numberFormat) };
 }
 
-/** Holds the text of one number input, and parses and validates it against `rules`. */
-export function useNumberField(initialValue?: string | null, rules: NumberRules = {}): NumberField {
-  const { t } = useTranslation();
-  const { numberFormat, formatMath, formatNumber } = useFormatters();
+function createField(
+  { text, unroundedValue }: FieldContent,
+  setContent: (content: FieldContent) => void,
+  rules: NumberRules,
+  { t, numberFormat, formatMath, formatNumber }: Formatters & { t: TFunction },
+): NumberField {
   const { maxFractionDigits = DEFAULT_MAX_FRACTION_DIGITS } = rules;
-  const [{ text, unroundedValue }, setContent] = useState(() =>
-    createContent(initialValue, maxFractionDigits, numberFormat),
-  );
-
   const decimalSeparator = getDecimalSeparator(numberFormat);
   const result = validateNumberInput(text, decimalSeparator, rules);
   const errorCode = result.status === 'error' ? result.code : undefined;
@@ -94,8 +94,34 @@ export function useNumberField(initialValue?: string | null, rules: NumberRules 
     hint: getHint(),
     rules,
     setText: (nextText) => setContent({ text: nextText }),
-    setValue: (value) => setContent(createContent(value, maxFractionDigits, numberFormat)),
+    setValue: (value) => setContent(createContent(value, rules, numberFormat)),
     toggleSign: () =>
       setContent({ text: LEADING_MINUS.test(text) ? text.replace(LEADING_MINUS, '') : `-${text}` }),
   };
+}
+
+/** Like `useNumberField`, for a form whose fields come from a table. */
+export function useNumberFields<Id extends string>(
+  initialValues: Partial<Record<Id, string | null>> = {},
+): (id: Id, rules: NumberRules) => NumberField {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const [contents, setContents] = useState<Partial<Record<Id, FieldContent>>>({});
+  return (id, rules) =>
+    createField(
+      contents[id] ?? createContent(initialValues[id], rules, formatters.numberFormat),
+      (content) => setContents((previous) => ({ ...previous, [id]: content })),
+      rules,
+      { ...formatters, t },
+    );
+}
+
+/** Holds the text of one number input, and parses and validates it against `rules`. */
+export function useNumberField(initialValue?: string | null, rules: NumberRules = {}): NumberField {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const [content, setContent] = useState(() =>
+    createContent(initialValue, rules, formatters.numberFormat),
+  );
+  return createField(content, setContent, rules, { ...formatters, t });
 }

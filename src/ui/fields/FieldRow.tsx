@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { isValidElement, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 
 import { Text } from '../Text';
@@ -12,6 +12,7 @@ const MIN_FONT_SIZE = 11;
 
 /** A longer value takes a line of its own below the label. */
 const MAX_INLINE_VALUE_LENGTH = 13;
+const MAX_INLINE_VALUE_LENGTH_BESIDE_CONTROL = 5;
 
 export interface FieldRowProps extends Omit<InputProps, 'ref' | 'style' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -40,6 +41,9 @@ export function FieldRow({
     MIN_FONT_SIZE,
     TYPOGRAPHY[value === '' ? 'body' : 'header'].fontSize,
   );
+  const maxInlineLength = isValidElement(suffix)
+    ? MAX_INLINE_VALUE_LENGTH_BESIDE_CONTROL
+    : MAX_INLINE_VALUE_LENGTH;
   return (
     <View style={styles.container}>
       <Pressable
@@ -51,7 +55,7 @@ export function FieldRow({
         <Text aria-hidden color={isFocused ? 'primary' : 'text'} style={styles.label}>
           {label}
         </Text>
-        <View style={[styles.valueLine, value.length > MAX_INLINE_VALUE_LENGTH && styles.ownLine]}>
+        <View style={[styles.valueLine, value.length > maxInlineLength && styles.ownLine]}>
           <Input
             ref={input}
             label={label}

@@ -41,8 +41,9 @@ function normalizeTerms(text: string): string {
     .replace(/(met|lit)re/g, '$1er');
 }
 
-function removePunctuation(text: string): string {
-  return text.replace(/[ .·⋅*^()–-]/g, '');
+/** Drops punctuation, and the plural "s" of words that are too long to be a symbol such as "mbps". */
+function createKey(term: string): string {
+  return term.replace(/([a-z]{4})s\b/g, '$1').replace(/[ .·⋅*^()–-]/g, '');
 }
 
 /** Returns the terms with each name also without its parenthesis, and with its variant's words. */
@@ -63,7 +64,7 @@ function buildIndex(listNames: (unitId: UnitId) => readonly string[]): UnitIndex
     const terms = expandTerms(ownTerms, variant && VARIANT_WORDS[variant]);
     const entry = { unitId, abbreviations, searchText: ` ${terms.join(' ')}` };
     index.entries.push(entry);
-    for (const key of new Set(terms.map(removePunctuation))) {
+    for (const key of new Set(terms.map(createKey))) {
       index.entriesByKey.set(key, [...(index.entriesByKey.get(key) ?? []), entry]);
     }
   }
@@ -83,7 +84,7 @@ export function createUnitLookup(listNames: (unitId: UnitId) => readonly string[
   const getIndex = () => (index ??= buildIndex(listNames));
 
   function findEntries(text: string): UnitEntry[] {
-    const matches = getIndex().entriesByKey.get(removePunctuation(normalizeTerms(text))) ?? [];
+    const matches = getIndex().entriesByKey.get(createKey(normalizeTerms(text))) ?? [];
     const caseMatches = matches.filter(({ abbreviations }) => abbreviations.includes(text.trim()));
     return [...caseMatches, ...matches];
   }

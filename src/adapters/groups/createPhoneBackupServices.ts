@@ -1,5 +1,6 @@
 import type { BackupServices } from '../../services/groups/BackupServices';
+import { phoneTextFiles } from '../phoneTextFiles';
 
 export function createPhoneBackupServices(): BackupServices {
-  return {};
+  return { textFiles: phoneTextFiles };
 }

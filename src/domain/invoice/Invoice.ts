@@ -3,6 +3,8 @@ import type { InvoiceSnapshot } from './InvoiceSnapshot';
 
 export const MAX_LINE_COUNT = 500;
 
+export type PartyRole = 'seller' | 'client';
+
 export interface Party {
   name: string;
   address: string;

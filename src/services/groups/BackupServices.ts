@@ -1,1 +1,5 @@
-export type BackupServices = Record<never, never>;
+import type { TextFiles } from '../TextFiles';
+
+export interface BackupServices {
+  textFiles: TextFiles;
+}

@@ -1,6 +1,7 @@
 import type { BackupServices } from '../../../src/services/groups/BackupServices';
 import type { FakeClock } from '../FakeClock';
+import { FakeTextFiles } from '../FakeTextFiles';
 
 export function createFakeBackupServices(_clock: FakeClock) {
-  return {} satisfies BackupServices;
+  return { textFiles: new FakeTextFiles() } satisfies BackupServices;
 }

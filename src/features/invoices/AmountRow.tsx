@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { rowStyles } from '../../ui/rowStyles';
+import { Text } from '../../ui/Text';
+import { CARD_GAP } from '../../ui/theme/metrics';
+import { Touchable, type TouchableProps } from '../../ui/Touchable';
+
+/** A longer amount takes a line of its own below the title. */
+const MAX_INLINE_AMOUNT_LENGTH = 15;
+
+interface AmountRowProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
+  title: string;
+  subtitle: string;
+  amountText: string;
+  leading?: ReactNode;
+  badge?: ReactNode;
+}
+
+/** An invoice or a line, with its amount at the end. Without `onPress` it is not a control. */
+export function AmountRow({
+  title,
+  subtitle,
+  amountText,
+  leading,
+  badge,
+  ...touchableProps
+}: AmountRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = amountText.length * fontScale > MAX_INLINE_AMOUNT_LENGTH;
+  const label = [title, subtitle, amountText].join(', ');
+  const content = (
+    <>
+      {leading}
+      <View style={[rowStyles.fill, !isStacked && styles.inline]}>
+        <View style={!isStacked && rowStyles.fill}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        </View>
+        <View style={styles.amount}>
+          <Text variant="bodyStrong" align="end" isTabular>
+            {amountText}
+          </Text>
+          {badge}
+        </View>
+      </View>
+    </>
+  );
+  if (!touchableProps.onPress) {
+    return (
+      <View accessible aria-label={label} style={[rowStyles.row, styles.row]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={label} style={[rowStyles.row, styles.row]} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
+  amount: { alignItems: 'flex-end', gap: 2 },
+});

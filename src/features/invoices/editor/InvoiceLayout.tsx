@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { PrintedLine } from '../../../domain/invoice/listPrintedLines';
+import { RowGroupItem } from '../../../ui/Card';
+import { Screen } from '../../../ui/screen/Screen';
+import { StackHeader } from '../../../ui/screen/StackHeader';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { CARD_GAP, GUTTER } from '../../../ui/theme/metrics';
+
+interface InvoiceLayoutProps {
+  title: string;
+  headerActions: ReactNode;
+  parties: ReactNode;
+  lines: PrintedLine[];
+  renderLine: (line: PrintedLine, lineIndex: number) => ReactNode;
+  /** The last row of the card of lines. */
+  addLineRow?: ReactNode;
+  /** Fixed at the bottom. */
+  buttons: ReactNode;
+}
+
+/** The frame of an invoice, with `children` after the lines. The lines are virtualised. */
+export function InvoiceLayout({
+  title,
+  headerActions,
+  parties,
+  lines,
+  renderLine,
+  addLineRow,
+  buttons,
+  children,
+}: PropsWithChildren<InvoiceLayoutProps>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen>
+      <StackHeader title={title} actions={headerActions} />
+      <FlashList
+        data={lines}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={!addLineRow && index === lines.length - 1}>
+            {renderLine(item, index)}
+          </RowGroupItem>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.beforeLines}>
+            {parties}
+            <SectionHeader title={t('invoices.items')} />
+          </View>
+        }
+        ListFooterComponent={
+          <>
+            {addLineRow && (
+              <RowGroupItem isFirst={lines.length === 0} isLast>
+                {addLineRow}
+              </RowGroupItem>
+            )}
+            <View style={styles.afterLines}>{children}</View>
+          </>
+        }
+      />
+      <View style={[styles.buttons, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
+        {buttons}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  beforeLines: { paddingBottom: CARD_GAP, gap: CARD_GAP },
+  afterLines: { paddingTop: CARD_GAP, gap: CARD_GAP },
+  buttons: { paddingHorizontal: GUTTER, paddingTop: 8 },
+});

@@ -1,0 +1,60 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Party, PartyRole } from '../../../domain/invoice/Invoice';
+import { Icon } from '../../../ui/Icon';
+import { rowStyles } from '../../../ui/rowStyles';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+
+interface PartyRowProps {
+  partyRole: PartyRole;
+  party: Party;
+  /** Without it the row is read-only. */
+  onPress?: () => void;
+}
+
+export function PartyRow({ partyRole, party, onPress }: PartyRowProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`invoices.${partyRole}.label`);
+  const details = [party.address, party.taxNumber].filter(Boolean).join('\n');
+  const placeholder = onPress ? t(`invoices.${partyRole}.placeholder`) : '–';
+  const name = party.name || placeholder;
+  const spokenValue = [name, details].filter(Boolean).join(', ');
+  const content = (
+    <>
+      <Text variant="caption" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      <View style={rowStyles.fill}>
+        <Text variant="bodyStrong" color={onPress && party.name === '' ? 'primary' : 'text'}>
+          {name}
+        </Text>
+        {details !== '' && (
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  if (onPress === undefined) {
+    return (
+      <View accessible aria-label={label} aria-valuetext={spokenValue} style={rowStyles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={label} aria-valuetext={spokenValue} onPress={onPress} style={rowStyles.row}>
+      {content}
+      <Icon source={ChevronRight} color="textMuted" size={18} isDirectional />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { minWidth: 38, maxWidth: '30%' },
+});

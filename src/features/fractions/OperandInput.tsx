@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getNumberInputProps } from '../../common/number-input/getNumberInputProps';
+import { SignButton } from '../../common/number-input/SignButton';
+import type { FractionParts, OperandId } from '../../domain/fractions/FractionProblem';
+import { BoxedInput } from '../../ui/fields/BoxedInput';
+import { estimateTextWidth } from '../../ui/fitFontSize';
+import { MIN_TOUCH_SIZE } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { getMaxFontScale } from '../../ui/theme/typography';
+import type { OperandFields } from './useOperandFields';
+
+const FONT_SIZES = { regular: 18, small: 11 };
+const BOX_PADDING = 12;
+
+/** The whole number and the longer part, side by side, fit a narrow phone up to this length. */
+const MAX_REGULAR_LENGTH = 17;
+
+interface OperandInputProps {
+  operandId: OperandId;
+  fields: OperandFields;
+}
+
+/** A whole number with a sign button, and a stacked fraction. Each box grows with its text. */
+export function OperandInput({ operandId, fields }: OperandInputProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { whole, numerator, denominator } = fields;
+
+  const length = whole.text.length + Math.max(numerator.text.length, denominator.text.length);
+  const baseFontSize = FONT_SIZES[length > MAX_REGULAR_LENGTH ? 'small' : 'regular'];
+  const fontSize = baseFontSize * Math.min(fontScale, getMaxFontScale(baseFontSize));
+  const getBoxWidth = (text: string) =>
+    Math.max(MIN_TOUCH_SIZE, estimateTextWidth(text, fontSize) + BOX_PADDING);
+  const stackWidth = Math.max(getBoxWidth(numerator.text), getBoxWidth(denominator.text));
+
+  const renderPart = (part: keyof FractionParts) => (
+    <BoxedInput
+      {...getNumberInputProps(fields[part])}
+      label={t(`fractions.${operandId}.${part}`)}
+      placeholder={part === 'whole' ? '0' : undefined}
+      align="center"
+      fontSize={fontSize}
+      errorMessage={fields[part].errorMessage}
+    />
+  );
+
+  return (
+    <View style={styles.operand}>
+      <View style={[styles.column, styles.whole, { width: getBoxWidth(whole.text) }]}>
+        {renderPart('whole')}
+        <View style={styles.sign}>
+          <SignButton
+            field={numerator.value?.startsWith('-') ? numerator : whole}
+            fieldLabel={t(`fractions.${operandId}.name`)}
+          />
+        </View>
+      </View>
+      <View style={[styles.column, styles.stack, { width: stackWidth }]}>
+        {renderPart('numerator')}
+        <View style={[styles.bar, { backgroundColor: colors.text }]} />
+        {renderPart('denominator')}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  operand: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+  },
+  // Balances the sign button below the box, so that the box is level with the fraction bar.
+  whole: { paddingTop: MIN_TOUCH_SIZE },
+  sign: { alignSelf: 'center' },
+  column: { maxWidth: '100%' },
+  stack: { minWidth: 56, gap: 4 },
+  bar: { height: 2, marginHorizontal: 2, borderRadius: 1 },
+});

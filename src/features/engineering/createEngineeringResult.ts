@@ -1,0 +1,72 @@
+import type { SummaryContext } from '../../common/history/ToolHistory';
+import type { ToolResult } from '../../common/result-actions/ToolResult';
+import { fillFormula, formatFormula } from '../../domain/engineering/formatFormula';
+import { formatMeasurement } from '../../domain/engineering/formatMeasurement';
+import { getChosenUnitId, type QuantityId } from '../../domain/engineering/quantities';
+import { getVariantKind } from '../../domain/engineering/rearrangementChoices';
+import type { Solution } from '../../domain/engineering/solveProblem';
+import type { Report, ReportRow } from '../../domain/report/Report';
+import { roundToTenDigits } from '../../domain/units/unitRounding';
+import { formatQuantityLabel } from './formatQuantityLabel';
+
+/** Formats an input as it was typed, and an output to ten digits. */
+function formatValue(
+  { problem, values }: Solution,
+  quantityId: QuantityId,
+  { numberFormat }: SummaryContext,
+): string {
+  const value = problem.values[quantityId] ?? roundToTenDigits(values[quantityId]);
+  return formatMeasurement(value, getChosenUnitId(problem.unitIds, quantityId), numberFormat);
+}
+
+export function listSteps(solution: Solution, context: SummaryContext): ReportRow[] {
+  const formatOperand = (quantityId: QuantityId) => formatValue(solution, quantityId, context);
+  return solution.rearrangement.formulas.map((formula) => {
+    const output = solution.values[formula.outputId];
+    const relation = output.equals(roundToTenDigits(output)) ? '=' : '≈';
+    return {
+      label: context.formatMath(formatFormula(formula)),
+      value: context.formatMath(
+        `${fillFormula(formula, formatOperand)} ${relation} ${formatOperand(formula.outputId)}`,
+      ),
+    };
+  });
+}
+
+function createReport(solution: Solution, context: SummaryContext): Report {
+  const { t, formatMath } = context;
+  const { calculatorId, variantId, targetId } = solution.problem;
+  const { inputIds, outputIds } = solution.rearrangement;
+  const createRow = (quantityId: QuantityId) => ({
+    label: formatQuantityLabel(quantityId, context),
+    value: formatMath(formatValue(solution, quantityId, context)),
+  });
+  const variantRow = variantId && {
+    label: t(`engineering.${getVariantKind(calculatorId)}`),
+    value: t(`engineering.variants.${variantId}`),
+  };
+  return {
+    title: t(`engineering.calculators.${calculatorId}`),
+    inputs: [
+      ...(variantRow ? [variantRow] : []),
+      ...inputIds.map(createRow),
+      {
+        label: t('engineering.assumptionsTitle'),
+        value: t(`engineering.assumptions.${calculatorId}`),
+      },
+    ],
+    results: [createRow(targetId), ...outputIds.filter((id) => id !== targetId).map(createRow)],
+    steps: listSteps(solution, context),
+  };
+}
+
+export function createEngineeringResult(solution: Solution, context: SummaryContext): ToolResult {
+  const { problem, values } = solution;
+  const result = roundToTenDigits(values[problem.targetId]);
+  return {
+    copyText: context.formatPlainNumber(result),
+    numericValue: values[problem.targetId].toString(),
+    calculation: { tool: 'eng', inputs: problem, result },
+    createReport: () => createReport(solution, context),
+  };
+}

@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -29,6 +30,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#151A2D',
+    },
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
   },
   plugins: [
@@ -41,7 +47,16 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#2F43CC' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: '#F5F4F0',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#0C0E16' },
+      },
+    ],
     [
       'expo-audio',
       {

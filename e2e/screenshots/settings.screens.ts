@@ -19,3 +19,8 @@ for (const row of [
     await app.pressButton(t(`settings.${row}`));
   });
 }
+
+captureState('settings-about', async (app, t) => {
+  await openSettings(app);
+  await app.pressButton(t('about.title'));
+});

@@ -1,3 +1,5 @@
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
+
 import type { Services } from '../services/Services';
 import { createPhoneAppWindow } from './createPhoneAppWindow';
 import { createPhoneNumberWordsServices } from './groups/createPhoneNumberWordsServices';
@@ -16,6 +18,7 @@ import { phoneShareSheet } from './phoneShareSheet';
 export function createPhoneServices(): Services {
   return {
     openDatabase: openPhoneDatabase,
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
     appLifecycle: phoneAppLifecycle,
     appWindow: createPhoneAppWindow(),
     clipboard: phoneClipboard,

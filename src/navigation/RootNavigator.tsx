@@ -67,6 +67,10 @@ function StackNavigator() {
         name="InvoiceEditor"
         getComponent={() => require('../features/invoices/InvoiceEditorScreen').InvoiceEditorScreen}
       />
+      <Stack.Screen
+        name="About"
+        getComponent={() => require('../features/settings/AboutScreen').AboutScreen}
+      />
     </Stack.Navigator>
   );
 }

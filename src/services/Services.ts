@@ -19,6 +19,7 @@ export interface Services
   extends NumberWordsServices, BackupServices, DateTimeServices, OnlineServices {
   /** Rejects, leaving stored data untouched, when the database cannot be opened. */
   openDatabase: () => Promise<Database>;
+  appVersion: string;
   appLifecycle: AppLifecycle;
   appWindow: AppWindow;
   clipboard: Clipboard;

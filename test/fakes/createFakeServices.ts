@@ -19,6 +19,7 @@ export function createFakeServices(database = createMemoryDatabase()) {
   const clock = new FakeClock();
   const services = {
     openDatabase: async () => database,
+    appVersion: '1.0.0 (1)',
     appLifecycle: new FakeAppLifecycle(),
     appWindow: new FakeAppWindow(),
     clipboard: new FakeClipboard(),

@@ -27,6 +27,7 @@ export type TabParamList = {
 export type StackParamList = { [Tool in ToolId]: ToolParams<Tool> | undefined } & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   History: undefined;
+  About: undefined;
   /** Without `invoiceId` it opens a new draft. `receivedValue` is the unit price of a new line. */
   InvoiceEditor: { invoiceId?: string; receivedValue?: string } | undefined;
 };

@@ -86,3 +86,11 @@ test('Clear history empties Recent History after confirmation', async () => {
 
   expect(screen.getByText('No calculations yet.')).toBeOnTheScreen();
 });
+
+test('About shows the installed version', async () => {
+  await openSettings();
+
+  await pressButton('About');
+
+  expect(screen.getByText('Version 1.0.0 (1)')).toBeOnTheScreen();
+});

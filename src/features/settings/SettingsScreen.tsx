@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CurrencyRow } from '../../common/pickers/CurrencyRow';
+import { useStackNavigation } from '../../common/routes/routes';
 import { useSettings, useUpdateSettings } from '../../common/settings/SettingsContext';
 import { formatNumber } from '../../domain/numbers/formatNumber';
 import { NUMBER_FORMATS } from '../../domain/numbers/NumberFormat';
@@ -13,6 +14,7 @@ import { ScreenScrollView } from '../../ui/screen/ScreenScrollView';
 import { TabHeader } from '../../ui/screen/TabHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ValueRow } from '../../ui/ValueRow';
 import { AdPrivacyRow } from './AdPrivacyRow';
 import { BackupRows } from './BackupRows';
 import { ClearHistoryRow } from './ClearHistoryRow';
@@ -24,6 +26,7 @@ const SAMPLE_NUMBER = '1234567.89';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const numberFormatOptions = NUMBER_FORMATS.map((value) => ({
@@ -80,6 +83,9 @@ export function SettingsScreen(): ReactElement {
           <ClearHistoryRow />
         </RowGroup>
         <AdPrivacyRow />
+        <RowGroup>
+          <ValueRow label={t('about.title')} onPress={() => navigation.navigate('About')} />
+        </RowGroup>
       </ScreenScrollView>
     </Screen>
   );

@@ -20,13 +20,17 @@ const CONVERSIONS = {
   definitions: ['time', '2 yr'],
   invalid: ['temperature', '-274'],
   zero: ['fuelEconomy', '0'],
-  longest: ['volume', '123456789.012345*98765.4321/3333+12345 imp fl oz'],
   'paste-failed': ['weight', 'hello'],
 };
 
 for (const [stateName, [category, pastedText]] of Object.entries(CONVERSIONS)) {
   captureState(`units-${stateName}`, (app) => openConverter(app, category, pastedText));
 }
+
+captureState('units-longest', async (app) => {
+  await openConverter(app, 'area', '123456789.012345*98765.4321/3333+1234 marla (Lahore)');
+  await app.pressButton(app.t('keys.backspace'));
+});
 
 captureState('units-empty', async (app, t) => {
   await openConverter(app, 'data');

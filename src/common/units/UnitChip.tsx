@@ -1,46 +1,29 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
-import { getUnitSymbol, type UnitId } from '../../domain/units/units';
-import { Chip } from '../../ui/Chip';
-import { useFormatters } from '../formatting/useFormatters';
+import type { UnitId } from '../../domain/units/units';
+import { UnitButton, type UnitButtonProps } from './UnitButton';
 import { UnitPicker } from './UnitPicker';
-import { useUnitNames } from './useUnitNames';
 
-interface UnitChipProps {
-  /** The picker's title. A screen reader speaks it before the unit's name: "Force, Newtons". */
-  label: string;
-  unitId: UnitId;
+interface UnitChipProps extends Omit<UnitButtonProps, 'onPress'> {
   onChange: (unitId: UnitId) => void;
   /** Limits the picker to the category of `unitId`. */
-  isCategoryFixed?: boolean;
-  size?: 'regular' | 'small';
+  isCategoryFixed: boolean;
 }
 
-/** A chip that shows a unit's symbol and opens the unit picker. */
+/** A chip that shows a unit's symbol and opens the unit picker, titled by `label`. */
 export function UnitChip({
-  label,
-  unitId,
   onChange,
-  isCategoryFixed = false,
-  size,
+  isCategoryFixed,
+  ...buttonProps
 }: UnitChipProps): ReactElement {
-  const { formatMath } = useFormatters();
-  const { getUnitName } = useUnitNames();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Chip
-        text={formatMath(getUnitSymbol(unitId))}
-        label={`${label}, ${getUnitName(unitId)}`}
-        size={size}
-        endIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
+      <UnitButton {...buttonProps} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <UnitPicker
-          title={label}
-          selectedUnitId={unitId}
+          title={buttonProps.label}
+          selectedUnitId={buttonProps.unitId}
           isCategoryFixed={isCategoryFixed}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

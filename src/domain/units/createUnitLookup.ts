@@ -46,13 +46,14 @@ function createKey(term: string): string {
   return term.replace(/([a-z]{4})s\b/g, '$1').replace(/[ .·⋅*^()–-]/g, '');
 }
 
-/** Returns the terms with each name also without its parenthesis, and with its variant's words. */
-function expandTerms(terms: string[], variantWords: readonly string[] = []): string[] {
-  const plainTerms = terms.map((term) => term.replace(/ ?\(.*\)/, ''));
-  const qualifiedTerms = variantWords.flatMap((word) =>
-    plainTerms.flatMap((term) => [`${word} ${term}`, `${term} ${word}`]),
+/** Returns the keys of `terms`, also without a name's parenthesis and with each variant word. */
+function listKeys(terms: string[], variantWords: readonly string[]): Set<string> {
+  const unqualifiedTerms = terms.map((term) => term.split(' (')[0]);
+  const keys = createKey([...new Set([...terms, ...unqualifiedTerms])].join('|')).split('|');
+  const variantKeys = variantWords.flatMap((word) =>
+    keys.flatMap((key) => [word + key, key + word]),
   );
-  return [...terms, ...plainTerms, ...qualifiedTerms];
+  return new Set([...keys, ...variantKeys]);
 }
 
 function buildIndex(listNames: (unitId: UnitId) => readonly string[]): UnitIndex {
@@ -60,11 +61,16 @@ function buildIndex(listNames: (unitId: UnitId) => readonly string[]): UnitIndex
   for (const unitId of new Set([...Object.values(COMMON_UNIT_IDS).flat(), ...listUnitIds()])) {
     const { symbol, variant } = getUnit(unitId);
     const abbreviations = [symbol, ...(UNIT_ALIASES[unitId] ?? [])];
-    const ownTerms = normalizeTerms([...abbreviations, ...listNames(unitId)].join('|')).split('|');
-    const terms = expandTerms(ownTerms, variant && VARIANT_WORDS[variant]);
-    const entry = { unitId, abbreviations, searchText: ` ${terms.join(' ')}` };
+    // One pass over the joined terms is faster on Hermes than one pass a term.
+    const terms = normalizeTerms([...abbreviations, ...listNames(unitId)].join('|')).split('|');
+    const variantWords = VARIANT_WORDS[variant ?? ''] ?? [];
+    const entry = {
+      unitId,
+      abbreviations,
+      searchText: ` ${[...terms, ...variantWords].join(' ')}`,
+    };
     index.entries.push(entry);
-    for (const key of new Set(terms.map(createKey))) {
+    for (const key of listKeys(terms, variantWords)) {
       index.entriesByKey.set(key, [...(index.entriesByKey.get(key) ?? []), entry]);
     }
   }

@@ -9,7 +9,9 @@ export interface ConversionFormula extends Ratio {
   isReciprocal: boolean;
 }
 
-export function getConversionFormula(fromUnitId: UnitId, toUnitId: UnitId): ConversionFormula {
+const formulaCache = new Map<string, ConversionFormula>();
+
+function createFormula(fromUnitId: UnitId, toUnitId: UnitId): ConversionFormula {
   const fromUnit = getUnit(fromUnitId);
   const toUnit = getUnit(toUnitId);
   if (fromUnit.category !== toUnit.category) {
@@ -24,4 +26,11 @@ export function getConversionFormula(fromUnitId: UnitId, toUnitId: UnitId): Conv
     addend: numerator.times(fromUnit.offset ?? 0).minus(denominator.times(toUnit.offset ?? 0)),
     isReciprocal: fromUnit.isReciprocal !== toUnit.isReciprocal,
   };
+}
+
+export function getConversionFormula(fromUnitId: UnitId, toUnitId: UnitId): ConversionFormula {
+  const cacheKey = `${fromUnitId} ${toUnitId}`;
+  const formula = formulaCache.get(cacheKey) ?? createFormula(fromUnitId, toUnitId);
+  formulaCache.set(cacheKey, formula);
+  return formula;
 }

@@ -8,7 +8,7 @@ export type UnitId<Category extends UnitCategory = UnitCategory> = {
   [Key in UnitCategory]: keyof (typeof UNIT_TABLES)[Key];
 }[Category];
 
-export interface Unit extends UnitDefinition {
+interface Unit extends UnitDefinition {
   category: UnitCategory;
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { formatUnitDefinition } from '../../common/units/formatUnitDefinition';
-import { UnitChip } from '../../common/units/UnitChip';
+import { UnitButton } from '../../common/units/UnitButton';
 import { useUnitNames } from '../../common/units/useUnitNames';
 import type { Conversion } from '../../domain/units/convertToCategory';
 import { roundToTenDigits } from '../../domain/units/unitRounding';
@@ -57,7 +57,7 @@ interface ConversionCardProps {
   conversion?: Conversion;
   errorMessage?: string;
   unitId: UnitId;
-  onUnitChange: (unitId: UnitId) => void;
+  onUnitPress: () => void;
   onFormulaPress: () => void;
 }
 
@@ -66,7 +66,7 @@ export function ConversionCard({
   conversion,
   errorMessage,
   unitId,
-  onUnitChange,
+  onUnitPress,
   onFormulaPress,
 }: ConversionCardProps): ReactElement {
   const { t } = useTranslation();
@@ -88,7 +88,7 @@ export function ConversionCard({
         <View style={styles.valueLine}>
           {valueText === undefined ? (
             <Text
-              variant="header"
+              variant="bodyStrong"
               color={errorMessage ? 'danger' : 'textMuted'}
               style={rowStyles.fill}
             >
@@ -99,7 +99,7 @@ export function ConversionCard({
               {valueText}
             </FittedText>
           )}
-          <UnitChip label={t('units.toUnit')} unitId={unitId} onChange={onUnitChange} />
+          <UnitButton label={t('units.toUnit')} unitId={unitId} onPress={onUnitPress} />
         </View>
         <View style={styles.detailLine}>
           {conversion && <DetailLine conversion={conversion} onFormulaPress={onFormulaPress} />}

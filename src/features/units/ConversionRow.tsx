@@ -7,7 +7,7 @@ import type { Conversion } from '../../domain/units/convertToCategory';
 import { getUnitSymbol, type UnitId } from '../../domain/units/units';
 import { rowStyles } from '../../ui/rowStyles';
 import { Text } from '../../ui/Text';
-import { LEFT_TO_RIGHT } from '../../ui/theme/metrics';
+import { CARD_GAP, LEFT_TO_RIGHT } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import { formatMixedQuantities } from './formatMixedQuantities';
 
@@ -30,33 +30,37 @@ export function ConversionRow({ unitId, conversion, onPress }: ConversionRowProp
       onPress={onPress}
       style={[rowStyles.row, styles.row]}
     >
-      <Text style={styles.name}>{unitName}</Text>
-      <View style={styles.values}>
-        <View style={[styles.quantity, LEFT_TO_RIGHT]}>
-          <Text variant="bodyStrong" color={valueText ? 'text' : 'textMuted'} isTabular>
-            {valueText ?? '–'}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatters.formatMath(getUnitSymbol(unitId))}
-          </Text>
+      <View style={styles.content}>
+        <Text style={styles.name}>{unitName}</Text>
+        <View style={styles.values}>
+          <View style={[styles.quantity, LEFT_TO_RIGHT]}>
+            <Text variant="bodyStrong" color={valueText ? 'text' : 'textMuted'} isTabular>
+              {valueText ?? '–'}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatters.formatMath(getUnitSymbol(unitId))}
+            </Text>
+          </View>
+          {isMajorUnit && (
+            <Text variant="caption" color="textMuted" isTabular>
+              {mixedText}
+            </Text>
+          )}
         </View>
-        {isMajorUnit && (
-          <Text variant="caption" color="textMuted" isTabular>
-            {mixedText}
-          </Text>
-        )}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
-    paddingVertical: 5,
+  row: { minHeight: 48, paddingVertical: 5 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    rowGap: 0,
+    columnGap: CARD_GAP,
   },
   name: { flexGrow: 1, flexBasis: '35%' },
   values: { maxWidth: '100%', alignItems: 'flex-end' },

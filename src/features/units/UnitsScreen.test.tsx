@@ -119,6 +119,15 @@ test('pastes a value with its unit', async () => {
   expect(screen.getByText('37')).toBeVisible();
 });
 
+test('says how it read an ambiguous paste', async () => {
+  const { clipboard } = await openCategory('Length');
+  clipboard.text = '1,234 gallons';
+
+  await pressButton('Paste');
+
+  expect(screen.getByText('Read as 1234 US gal')).toBeOnTheScreen();
+});
+
 test('says when the clipboard holds no number', async () => {
   const { clipboard } = await openCategory('Length');
   clipboard.text = '12abc34';

@@ -5,9 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { ResultActions } from '../../common/result-actions/ResultActions';
 import type { StackScreenProps } from '../../common/routes/routes';
+import { UnitPicker } from '../../common/units/UnitPicker';
 import { convertToCategory } from '../../domain/units/convertToCategory';
 import { evaluateKeypadInput } from '../../domain/units/keypad/KeypadInput';
-import { getPairCategory, selectLikeliestUnit } from '../../domain/units/UnitPair';
+import { getPairCategory, type UnitPair } from '../../domain/units/UnitPair';
 import { UNIT_CATEGORIES, type UnitCategory } from '../../domain/units/units';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { Sheet } from '../../ui/overlays/Sheet';
@@ -35,11 +36,12 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
   const { height, fontScale } = useWindowDimensions();
   const { pair, selectCategory, selectUnit, swapPair } = useUnitPair(params);
   const { input, replaceInput, pressKey } = useKeypadInput(params);
+  const [pickerSide, setPickerSide] = useState<keyof UnitPair>();
   const [isFormulaOpen, setIsFormulaOpen] = useState(false);
 
-  const pasteQuantity = usePasteQuantity((quantity) => {
-    replaceInput(quantity.input);
-    selectUnit('fromUnitId', selectLikeliestUnit(quantity.unitIds, pair));
+  const pasteQuantity = usePasteQuantity(pair, (pastedInput, unitId) => {
+    replaceInput(pastedInput);
+    selectUnit('fromUnitId', unitId);
   });
 
   const changeCategory = (category: UnitCategory) => {
@@ -69,14 +71,14 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
         value={value}
         hasError={errorMessage !== undefined}
         unitId={pair.fromUnitId}
-        onUnitChange={(unitId) => selectUnit('fromUnitId', unitId)}
+        onUnitPress={() => setPickerSide('fromUnitId')}
       />
       <SwapButton onPress={swapPair} />
       <ConversionCard
         conversion={conversion}
         errorMessage={errorMessage}
         unitId={pair.toUnitId}
-        onUnitChange={(unitId) => selectUnit('toUnitId', unitId)}
+        onUnitPress={() => setPickerSide('toUnitId')}
         onFormulaPress={() => setIsFormulaOpen(true)}
       />
     </View>
@@ -106,6 +108,15 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
         </View>
       </View>
       <UnitKeypad isCompact={isCompact} onKeyPress={pressKey} onPaste={pasteQuantity} />
+      {pickerSide && (
+        <UnitPicker
+          title={pickerSide === 'fromUnitId' ? t('units.fromUnit') : t('units.toUnit')}
+          selectedUnitId={pair[pickerSide]}
+          isCategoryFixed={false}
+          onSelect={(unitId) => selectUnit(pickerSide, unitId)}
+          onClose={() => setPickerSide(undefined)}
+        />
+      )}
       {isFormulaOpen && (
         <Sheet title={t('common.steps')} onClose={() => setIsFormulaOpen(false)}>
           <StepList steps={result?.createReport().steps ?? []} />

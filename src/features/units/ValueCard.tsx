@@ -4,52 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { formatUnitDefinition } from '../../common/units/formatUnitDefinition';
-import { UnitChip } from '../../common/units/UnitChip';
+import { UnitButton } from '../../common/units/UnitButton';
 import { useUnitNames } from '../../common/units/useUnitNames';
-import { formatExpression } from '../../domain/expression/formatExpression';
 import { hasArithmetic, type KeypadInput } from '../../domain/units/keypad/KeypadInput';
 import type { UnitId } from '../../domain/units/units';
 import { Card } from '../../ui/Card';
-import { Caret } from '../../ui/keypad/Caret';
 import { Text } from '../../ui/Text';
-import { LEFT_TO_RIGHT } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeContext';
-import { useFittedFontSize } from '../../ui/useFittedFontSize';
-
-const MIN_FONT_SIZE = 15;
-const MAX_FONT_SIZE = 34;
-const LINE_HEIGHT_RATIO = 1.2;
-
-function InputLine({ input }: { input: KeypadInput }) {
-  const { t } = useTranslation();
-  const { colors, isRightToLeft } = useTheme();
-  const { numberFormat, formatMath } = useFormatters();
-  const text = formatExpression(input.expression, numberFormat).trim();
-  const { fontSize, onLayout } = useFittedFontSize(text, MIN_FONT_SIZE, MAX_FONT_SIZE);
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
-  return (
-    <View
-      accessible
-      aria-label={t('units.value')}
-      aria-valuetext={text}
-      onLayout={onLayout}
-      style={[styles.inputLine, LEFT_TO_RIGHT, isRightToLeft && styles.mirroredInputLine]}
-    >
-      <Text
-        variant="header"
-        allowFontScaling={false}
-        style={[
-          styles.expression,
-          { fontSize, lineHeight },
-          input.isSelected && { backgroundColor: colors.primaryMuted },
-        ]}
-      >
-        {formatMath(text)}
-      </Text>
-      <Caret height={lineHeight} />
-    </View>
-  );
-}
+import { InputLine } from './InputLine';
 
 interface ValueCardProps {
   input: KeypadInput;
@@ -57,7 +19,7 @@ interface ValueCardProps {
   value?: string;
   hasError: boolean;
   unitId: UnitId;
-  onUnitChange: (unitId: UnitId) => void;
+  onUnitPress: () => void;
 }
 
 /** The value that the keypad edits, and its unit. */
@@ -66,7 +28,7 @@ export function ValueCard({
   value,
   hasError,
   unitId,
-  onUnitChange,
+  onUnitPress,
 }: ValueCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -88,7 +50,7 @@ export function ValueCard({
       </View>
       <View style={styles.valueLine}>
         <InputLine input={input} />
-        <UnitChip label={t('units.fromUnit')} unitId={unitId} onChange={onUnitChange} />
+        <UnitButton label={t('units.fromUnit')} unitId={unitId} onPress={onUnitPress} />
       </View>
     </Card>
   );
@@ -104,7 +66,4 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '100%' },
   valueLine: { minHeight: 42, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  inputLine: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
-  mirroredInputLine: { justifyContent: 'flex-end' },
-  expression: { flexShrink: 1 },
 });

@@ -1,29 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../common/formatting/useFormatters';
 import { useDeviceAction } from '../../common/result-actions/useDeviceAction';
-import { useSettings } from '../../common/settings/SettingsContext';
 import { useUnitNames } from '../../common/units/useUnitNames';
-import { getDecimalSeparator } from '../../domain/numbers/NumberFormat';
-import { parsePastedText, type PastedQuantity } from '../../domain/units/keypad/parsePastedText';
+import { getDecimalMark, getDecimalSeparator } from '../../domain/numbers/NumberFormat';
+import type { KeypadInput } from '../../domain/units/keypad/KeypadInput';
+import { parsePastedText } from '../../domain/units/keypad/parsePastedText';
+import { selectLikeliestUnit, type UnitPair } from '../../domain/units/UnitPair';
+import { getUnitSymbol, type UnitId } from '../../domain/units/units';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlays/ToastContext';
 
 /** Returns `pasteQuantity`, which passes the clipboard's number to `onPaste` or says it has none. */
-export function usePasteQuantity(onPaste: (quantity: PastedQuantity) => void): () => Promise<void> {
+export function usePasteQuantity(
+  pair: UnitPair,
+  onPaste: (input: KeypadInput, unitId: UnitId) => void,
+): () => Promise<void> {
   const { t } = useTranslation();
   const { clipboard } = useServices();
-  const decimalSeparator = getDecimalSeparator(useSettings().numberFormat);
+  const { numberFormat, formatMath } = useFormatters();
   const { findUnitIds } = useUnitNames();
   const showToast = useToast();
   const runDeviceAction = useDeviceAction();
-  const failureMessage = t('units.pasteFailed');
-  return () =>
-    runDeviceAction(async () => {
-      const quantity = parsePastedText(await clipboard.readText(), decimalSeparator, findUnitIds);
-      if (quantity === null) {
-        showToast({ message: failureMessage, isError: true });
-      } else {
-        onPaste(quantity);
-      }
-    }, failureMessage);
+
+  async function pasteQuantity() {
+    const text = await clipboard.readText();
+    const quantity = parsePastedText(text, getDecimalSeparator(numberFormat), findUnitIds);
+    if (quantity === null) {
+      showToast({ message: t('units.pasteFailed'), isError: true });
+      return;
+    }
+    const unitId = selectLikeliestUnit(quantity.unitIds, pair);
+    onPaste(quantity.input, unitId);
+    if (quantity.isAmbiguous) {
+      const ungroupedValue = quantity.input.expression.replace(/\./g, getDecimalMark(numberFormat));
+      const reading = formatMath(`${ungroupedValue} ${getUnitSymbol(unitId)}`);
+      showToast({ message: t('numberInput.readAs', { value: reading }) });
+    }
+  }
+
+  return () => runDeviceAction(pasteQuantity, t('units.pasteFailed'));
 }

@@ -1,14 +1,16 @@
 import { parsePastedExpression } from '../../expression/parsePastedExpression';
 import { normalizeDigits } from '../../numbers/normalizeDigits';
 import type { DecimalSeparator } from '../../numbers/NumberFormat';
-import { parseNumberInput } from '../../numbers/parseNumberInput';
+import { isAmbiguousGrouping, parseNumberInput } from '../../numbers/parseNumberInput';
 import type { UnitId } from '../units';
 import { createKeypadInput, exceedsInputLimits, type KeypadInput } from './KeypadInput';
 
-export interface PastedQuantity {
+interface PastedQuantity {
   input: KeypadInput;
   /** The readings of the unit that follows the number, best first. Empty without a unit. */
   unitIds: UnitId[];
+  /** The number or the unit has more than one reading. */
+  isAmbiguous: boolean;
 }
 
 const MAX_TEXT_LENGTH = 200;
@@ -38,8 +40,10 @@ export function parsePastedText(
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const [, valueText = '', unitText] = VALUE_AND_UNIT.exec(normalizeDigits(text).trim()) ?? [];
+  const [, leadingText = '', unitText] = VALUE_AND_UNIT.exec(normalizeDigits(text).trim()) ?? [];
   const unitIds = unitText === undefined ? [] : findUnitIds(unitText);
-  const input = parseValue(unitIds.length > 0 ? valueText : text, decimalSeparator);
-  return input && { input, unitIds };
+  const valueText = unitIds.length > 0 ? leadingText : text;
+  const input = parseValue(valueText, decimalSeparator);
+  const isAmbiguous = unitIds.length > 1 || isAmbiguousGrouping(valueText, decimalSeparator);
+  return input && { input, unitIds, isAmbiguous };
 }

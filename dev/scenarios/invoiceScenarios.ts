@@ -12,14 +12,8 @@ import { DAY_MS } from '../../src/domain/dates/timeUnits';
 import { createDefaultSettings } from '../../src/domain/settings/createDefaultSettings';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import { createMemoryDatabase } from '../../test/fakes/createMemoryDatabase';
-import {
-  createLine,
-  createLines,
-  createParty,
-  SAMPLE_TIME,
-  storeDraft,
-  storeIssuedInvoice,
-} from '../../test/invoiceFixtures';
+import { createLine, createLines, createParty, SAMPLE_TIME } from '../../test/sampleInvoices';
+import { storeDraft, storeIssuedInvoice } from '../../test/storeSampleInvoices';
 import type { Preview, Scenario } from './Scenario';
 
 function storeSettings(database: Database, { localization }: FakeServices): Promise<void> {

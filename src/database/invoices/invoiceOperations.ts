@@ -41,7 +41,10 @@ export function duplicateInvoice(
     const dueDate =
       invoice.dueDate === null
         ? null
-        : getLocalDate(time, Math.max(0, toEpochDay(invoice.dueDate) - toEpochDay(invoice.issueDate)));
+        : getLocalDate(
+            time,
+            Math.max(0, toEpochDay(invoice.dueDate) - toEpochDay(invoice.issueDate)),
+          );
     const draft = createDraft(createRecordId(), { ...invoice, lines, dueDate }, time);
     createInvoiceRecords(batch, draft);
     return { status: 'ok', value: draft.id };

@@ -35,17 +35,18 @@ const historyEntrySchema = type({
 });
 
 const reminderSchema = type({
+  '+': 'reject',
   id: recordIdSchema,
   title: 'string',
   scheduledAt: timestampSchema,
-  zone: /^[\w/+-]+$/,
+  zone: /^[\w/+:-]+$/,
   createdAt: timestampSchema,
 });
 
 /** Records whose fields are copied onto a database model reject undeclared keys. */
 export const backupSchema = type({
   settings: settingsSchema,
-  preferences: type({ key: recordIdSchema, value: 'unknown' }).array(),
+  preferences: type({ key: 'string > 0', value: 'unknown' }).array(),
   history: historyEntrySchema.array(),
   invoices: invoiceSchema.array(),
   reminders: reminderSchema.array(),

@@ -11,8 +11,8 @@ import {
   timestampSchema,
 } from './fieldSchemas';
 
-const amountSchema = type(/^-?\d{1,40}(?:\.\d{1,40})?$/);
-const unsignedSchema = type(/^\d{1,40}(?:\.\d{1,40})?$/);
+const amountSchema = type(/^-?\d{1,40}(?:\.\d+)?$/);
+const unsignedSchema = type(/^\d{1,40}(?:\.\d+)?$/);
 
 const partySchema = type({ '+': 'reject', name: 'string', address: 'string', taxNumber: 'string' });
 

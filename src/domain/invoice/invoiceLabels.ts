@@ -741,7 +741,7 @@ export const INVOICE_LABELS: Record<Language, InvoiceLabels> = {
     total: '合计',
     subtotal: '不含税金额',
     pricesIncludeTax: '价格已含税',
-    amountInWords: '金额（文字）',
+    amountInWords: '大写金额',
     notes: '备注',
   },
   'zh-Hant': {
@@ -760,7 +760,7 @@ export const INVOICE_LABELS: Record<Language, InvoiceLabels> = {
     total: '總計',
     subtotal: '未稅金額',
     pricesIncludeTax: '價格已含稅',
-    amountInWords: '金額（文字）',
+    amountInWords: '大寫金額',
     notes: '備註',
   },
 };

@@ -1,3 +1,4 @@
+import type { WordsLanguage } from '../languages/Language';
 import { isCurrencyCode } from '../money/currencies';
 import { spellAmount } from '../number-words/spellAmount';
 import { Decimal } from '../numbers/Decimal';
@@ -5,6 +6,9 @@ import { MAX_INTEGER_DIGITS } from '../numbers/validateNumberInput';
 import type { Result } from '../Result';
 import type { InvoiceContent } from './Invoice';
 import type { AmountInWords } from './InvoiceSnapshot';
+
+/** Invoices in these languages use the wording of a cheque, such as Chinese financial numerals. */
+const CHEQUE_STYLE_LANGUAGES: WordsLanguage[] = ['ar', 'en-IN', 'th', 'zh-Hans', 'zh-Hant'];
 
 export type SpellingErrorCode = 'totalTooLarge' | 'currencyWithdrawn';
 
@@ -22,7 +26,9 @@ export function spellInvoiceTotal(
   const languages = new Set([wordsLanguage, secondWordsLanguage ?? wordsLanguage]);
   const amountsInWords = Array.from(languages, (language) => ({
     language,
-    text: spellAmount(total, language, currency, { style: 'sentence' }),
+    text: spellAmount(total, language, currency, {
+      style: CHEQUE_STYLE_LANGUAGES.includes(language) ? 'cheque' : 'sentence',
+    }),
   }));
   return { status: 'ok', value: amountsInWords };
 }

@@ -1,7 +1,7 @@
 import { html, type Html } from '../../text/html';
 
 /** Keeps the footer within the page margin. */
-const MAX_FOOTER_TEXT_LENGTH = 80;
+const MAX_FOOTER_TEXT_LENGTH = 100;
 
 interface PageFooter {
   sellerName: string;
@@ -41,7 +41,7 @@ export function renderInvoiceStyles({ sellerName, reference, isRightToLeft }: Pa
     .parties { display: flex; gap: 20pt; margin-top: 24pt; }
     .parties > * { flex: 1; min-width: 0; }
     .figure { padding-inline-start: 18pt; text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
-    .lines { margin-top: 26pt; }
+    .lines { margin-top: 26pt; border-collapse: separate; border-spacing: 0; }
     .lines th { font-weight: 600; }
     .lines th:first-child { width: 42%; }
     .dense, .dense th { font-size: 7.5pt; }

@@ -59,7 +59,10 @@ export function DraftEditor({ draft, isStored, receivedPrice }: DraftEditorProps
   }
 
   const renderLine = (line: PrintedLine, lineIndex: number) => (
-    <SwipeableRow key={line.id} actions={listLineActions(lineIndex)}>
+    <SwipeableRow
+      key={line.id}
+      actions={listLineActions(lineIndex).filter(({ isDisabled }) => !isDisabled)}
+    >
       {(accessibilityProps) => (
         <LineRow
           {...accessibilityProps}

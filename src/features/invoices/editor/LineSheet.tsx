@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { definePreference, usePreference } from '../../../common/settings/usePreference';
 import type { Draft, InvoiceLine } from '../../../domain/invoice/Invoice';
-import { upsertLine } from '../../../domain/invoice/lineEdits';
+import { removeLine, upsertLine } from '../../../domain/invoice/lineEdits';
 import { decimalSchema } from '../../../domain/schemas';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { ActionBar, type BarAction } from '../../../ui/result/ActionBar';
 import { LineForm } from '../forms/LineForm';
+import { LineActionButtons } from './LineActionButtons';
 import type { EditDraft } from './useDraftEdit';
+import type { LineAction } from './useLineActions';
 
 const TAX_PERCENT_PREFERENCE = definePreference({
   key: 'invoices.taxPercent',
@@ -26,7 +27,7 @@ export interface LineSelection {
 interface LineSheetProps extends LineSelection {
   draft: Draft;
   editDraft: EditDraft;
-  listLineActions: (lineIndex: number) => BarAction[];
+  listLineActions: (lineIndex: number) => LineAction[];
   onClose: () => void;
 }
 
@@ -57,7 +58,10 @@ export function LineSheet({
     if (isNewLine && line.taxPercent !== taxPercent) {
       setTaxPercent(line.taxPercent);
     }
-    return editDraft(({ lines }) => ({ lines: upsertLine(lines, line) }));
+    const isBlank = isNewLine && line.description === '' && line.unitPrice === '0';
+    return editDraft(({ lines }) => ({
+      lines: isBlank ? removeLine(lines, lineId) : upsertLine(lines, line),
+    }));
   }
 
   return (
@@ -76,7 +80,7 @@ export function LineSheet({
         onSave={saveLine}
         onDone={onClose}
       >
-        {!isNewLine && <ActionBar actions={listLineActions(lineIndex)} />}
+        {!isNewLine && <LineActionButtons actions={listLineActions(lineIndex)} />}
       </LineForm>
     </Sheet>
   );

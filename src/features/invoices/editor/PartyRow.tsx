@@ -19,7 +19,8 @@ interface PartyRowProps {
 export function PartyRow({ partyRole, party, onPress }: PartyRowProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`invoices.${partyRole}.label`);
-  const details = [party.address, party.taxNumber].filter(Boolean).join('\n');
+  const taxNumber = party.taxNumber && t('invoices.taxNumber', { number: party.taxNumber });
+  const details = [party.address, taxNumber].filter(Boolean).join('\n');
   const placeholder = onPress ? t(`invoices.${partyRole}.placeholder`) : '–';
   const name = party.name || placeholder;
   const spokenValue = [name, details].filter(Boolean).join(', ');

@@ -9,12 +9,16 @@ import { useToast } from '../../../ui/overlays/ToastContext';
 import type { SwipeAction } from '../../../ui/SwipeableRow';
 import type { EditDraft } from './useDraftEdit';
 
-/** Returns `listLineActions`, which gives the moves that a line allows, and Delete with Undo. */
+export interface LineAction extends SwipeAction {
+  isDisabled?: boolean;
+}
+
+/** Returns `listLineActions`, which gives a line's Move up, Move down and Delete with Undo. */
 export function useLineActions(
   draftLines: InvoiceLine[],
   editDraft: EditDraft,
   onDelete: () => void,
-): (lineIndex: number) => SwipeAction[] {
+): (lineIndex: number) => LineAction[] {
   const { t } = useTranslation();
   const showToast = useToast();
 
@@ -30,23 +34,18 @@ export function useLineActions(
     }
   }
 
-  function createMoveAction(lineId: string, offset: -1 | 1): SwipeAction {
-    return {
-      label: offset === -1 ? t('common.moveUp') : t('common.moveDown'),
-      icon: offset === -1 ? ArrowUp : ArrowDown,
-      color: 'primary',
-      onPress: () => editDraft(({ lines }) => ({ lines: moveLine(lines, lineId, offset) })),
-    };
-  }
-
   return (lineIndex) => {
     const line = draftLines[lineIndex];
     if (line === undefined) {
       return [];
     }
+    const createMove = (offset: -1 | 1) => ({
+      isDisabled: draftLines[lineIndex + offset] === undefined,
+      onPress: () => editDraft(({ lines }) => ({ lines: moveLine(lines, line.id, offset) })),
+    });
     return [
-      ...(lineIndex > 0 ? [createMoveAction(line.id, -1)] : []),
-      ...(lineIndex < draftLines.length - 1 ? [createMoveAction(line.id, 1)] : []),
+      { label: t('common.moveUp'), icon: ArrowUp, color: 'primary', ...createMove(-1) },
+      { label: t('common.moveDown'), icon: ArrowDown, color: 'primary', ...createMove(1) },
       {
         label: t('common.delete'),
         icon: Trash,

@@ -69,6 +69,7 @@ export function LineForm({
         <View>
           <TextField
             label={t('invoices.description')}
+            placeholder={t('invoices.descriptionHint')}
             value={description}
             onChangeText={setDescription}
             autoFocus={initialLine.description === ''}

@@ -1,11 +1,3 @@
-import type { Database } from '@nozbe/watermelondb';
-
-import {
-  createRecordId,
-  prepareDraft,
-  updateDraft,
-} from '../src/database/invoices/draftOperations';
-import { issueInvoice } from '../src/database/invoices/issueInvoice';
 import { createInvoiceSnapshot } from '../src/domain/invoice/createInvoiceSnapshot';
 import type {
   InvoiceContent,
@@ -21,6 +13,13 @@ export const SAMPLE_TIME = {
   regionCode: 'US',
 };
 
+let sampleIdCount = 0;
+
+function createSampleId(): string {
+  sampleIdCount += 1;
+  return `sample${sampleIdCount}`;
+}
+
 export function createParty(name: string, address = '', taxNumber = ''): Party {
   return { name, address, taxNumber };
 }
@@ -32,7 +31,7 @@ export function createLine(
   taxPercent = '15',
 ): InvoiceLine {
   return {
-    id: createRecordId(),
+    id: createSampleId(),
     description,
     quantity,
     unitPrice,
@@ -75,7 +74,7 @@ export function createIssuedInvoice(changes: Partial<InvoiceContent> = {}): Issu
   }
   return {
     ...content,
-    id: createRecordId(),
+    id: createSampleId(),
     status: 'issued',
     number: 'INV-2027-0002',
     snapshot: snapshot.value,
@@ -83,31 +82,4 @@ export function createIssuedInvoice(changes: Partial<InvoiceContent> = {}): Issu
     createdAt: SAMPLE_TIME.timestamp,
     updatedAt: SAMPLE_TIME.timestamp,
   };
-}
-
-/** Resolves to the draft's ID. */
-export async function storeDraft(
-  database: Database,
-  changes: Partial<InvoiceContent> = {},
-  time = SAMPLE_TIME,
-): Promise<string> {
-  const newDraft = await prepareDraft(database, createRecordId(), time);
-  await updateDraft(database, {
-    ...time,
-    invoiceId: newDraft.id,
-    newDraft,
-    edit: () => createSampleContent(changes),
-  });
-  return newDraft.id;
-}
-
-/** Resolves to the invoice's ID. */
-export async function storeIssuedInvoice(
-  database: Database,
-  changes: Partial<InvoiceContent> = {},
-  time = SAMPLE_TIME,
-): Promise<string> {
-  const invoiceId = await storeDraft(database, changes, time);
-  await issueInvoice(database, invoiceId, time);
-  return invoiceId;
 }

@@ -16,8 +16,6 @@ export interface Amount extends CurrencyNouns {
   signPrefix: string;
   unitCount: bigint;
   subunitCount: bigint;
-  /** The subunits in digits, as in "05/100". Null when the currency has no minor unit. */
-  subunitFraction: string | null;
 }
 
 /** Spells an unsigned decimal. `fractionDigits` has one or two digits and is not all zeros. */

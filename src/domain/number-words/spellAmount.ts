@@ -19,7 +19,6 @@ function parseAmount(
 ): Amount {
   const digitCount = getMinorUnitDigits(currency);
   const { isNegative, integer, fractionDigits } = splitDecimal(value, digitCount);
-  const subunitDigits = fractionDigits.padEnd(digitCount, '0');
   const nouns = grammar.currencies[currency];
   return {
     currency,
@@ -27,8 +26,7 @@ function parseAmount(
     subunit: nouns?.subunit,
     signPrefix: isNegative ? grammar.minusPrefix : '',
     unitCount: integer,
-    subunitCount: fractionDigits === '' ? 0n : BigInt(subunitDigits),
-    subunitFraction: digitCount === 0 ? null : `${subunitDigits}/${10 ** digitCount}`,
+    subunitCount: fractionDigits === '' ? 0n : BigInt(fractionDigits.padEnd(digitCount, '0')),
   };
 }
 

@@ -1,3 +1,4 @@
+import { formatSubunitFraction } from './formatSubunitFraction';
 import type { Amount, Grammar } from './Grammar';
 import { spellCount } from './spellCount';
 
@@ -9,7 +10,7 @@ export function spellUnitsAndSubunits(amount: Amount, grammar: Grammar): string 
     return units;
   }
   if (amount.subunit === undefined) {
-    return units + conjunction + amount.subunitFraction;
+    return units + conjunction + formatSubunitFraction(amount);
   }
   return units + subunitSeparator + spellCount(amount.subunitCount, amount.subunit, grammar);
 }

@@ -8,26 +8,30 @@ interface DecimalParts {
   fractionDigits: string;
 }
 
-const PLAIN_DECIMAL = /^(-?)0*(\d+)(?:\.(\d+))?$/;
-const NON_ZERO_DIGIT = /[1-9]/;
+const PLAIN_DECIMAL = /^-?\d+(\.\d+)?$/;
+const MAX_INTEGER = BigInt('9'.repeat(MAX_INTEGER_DIGITS));
+
+function isZero(digits: string): boolean {
+  return digits === '' || BigInt(digits) === 0n;
+}
 
 /** Splits a decimal string without an exponent. Throws rather than drop a non-zero digit. */
 export function splitDecimal(value: string, maxFractionDigits: number): DecimalParts {
-  const match = PLAIN_DECIMAL.exec(value);
-  if (match === null) {
+  if (!PLAIN_DECIMAL.test(value)) {
     throw new Error(`value "${value}" is not a plain decimal string`);
   }
-  const [, sign, integerDigits = '', fractionDigits = ''] = match;
-  if (integerDigits.length > MAX_INTEGER_DIGITS) {
+  const hasMinus = value[0] === '-';
+  const pointIndex = value.indexOf('.');
+  const integer = BigInt(value.slice(hasMinus ? 1 : 0, pointIndex === -1 ? undefined : pointIndex));
+  if (integer > MAX_INTEGER) {
     throw new RangeError(`value "${value}" has more than ${MAX_INTEGER_DIGITS} integer digits`);
   }
-  const hasFraction = NON_ZERO_DIGIT.test(fractionDigits);
-  if (hasFraction && NON_ZERO_DIGIT.test(fractionDigits.slice(maxFractionDigits))) {
+  const decimals = pointIndex === -1 ? '' : value.slice(pointIndex + 1);
+  if (isZero(decimals)) {
+    return { isNegative: hasMinus && integer > 0n, integer, fractionDigits: '' };
+  }
+  if (!isZero(decimals.slice(maxFractionDigits))) {
     throw new RangeError(`value "${value}" has more than ${maxFractionDigits} fraction digits`);
   }
-  return {
-    isNegative: sign === '-' && NON_ZERO_DIGIT.test(value),
-    integer: BigInt(integerDigits),
-    fractionDigits: hasFraction ? fractionDigits.slice(0, maxFractionDigits) : '',
-  };
+  return { isNegative: hasMinus, integer, fractionDigits: decimals.slice(0, maxFractionDigits) };
 }

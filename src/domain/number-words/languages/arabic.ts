@@ -6,9 +6,8 @@ import { getNounForm } from '../spellCount';
 import { ARABIC_RULES } from './arabicRules';
 import { inflectArabicNoun } from './inflectArabicNoun';
 
-const FEMININE_NOUN = /^\S+ة( |$)/;
-const FINAL_DUAL = /(مئتا|ألفا|ليونا|ليارا)ن$/;
-const FINAL_TANWIN = /اً$/;
+const DUAL_NUMERALS = ['مئتان', 'ألفان', 'مليونان', 'ملياران', 'تريليونان'];
+const TANWIN = 'اً';
 
 const CENT: Noun = ['سنت'];
 const CENTIME: Noun = ['سنتيم'];
@@ -29,12 +28,15 @@ const formatInteger = createRuleFormatter([ARABIC_RULES], selectPlural);
 
 /** Directly before a noun, a dual numeral loses its nun and a scale word loses its tanwin. */
 function toConstructState(numeral: string): string {
-  return numeral.replace(FINAL_DUAL, '$1').replace(FINAL_TANWIN, '');
+  if (numeral.endsWith(TANWIN)) {
+    return numeral.slice(0, -TANWIN.length);
+  }
+  return DUAL_NUMERALS.some((dual) => numeral.endsWith(dual)) ? numeral.slice(0, -1) : numeral;
 }
 
 function spellCount(count: bigint, [singular]: Noun): string {
-  const { dual, plural, accusative } = inflectArabicNoun(singular);
-  const numeral = formatInteger(count, FEMININE_NOUN.test(singular) ? 'feminine' : 'masculine');
+  const { gender, dual, plural, accusative } = inflectArabicNoun(singular);
+  const numeral = formatInteger(count, gender);
   if (count === 1n) {
     return `${singular} ${numeral}`;
   }

@@ -40,5 +40,7 @@ export const croatian: Grammar = {
     EUR: { unit: ['euro', 'eura'], subunit: CENT },
     GBP: { unit: ['funta', 'funte', 'funti'], subunit: ['peni', 'penija'] },
     USD: { unit: ['dolar', 'dolara'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    SLE: { unit: ['sijeraleonski leon', 'sijeraleonska leona', 'sijeraleonskih leona'] },
   },
 };

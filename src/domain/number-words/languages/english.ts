@@ -1,5 +1,6 @@
 import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
 import { spellDecimalsAsDigits } from '../decimalSpellers';
+import { formatSubunitFraction } from '../formatSubunitFraction';
 import type { Amount, Grammar } from '../Grammar';
 import { createRuleFormatter } from '../rbnf/createRuleFormatter';
 import { getNounForm } from '../spellCount';
@@ -13,9 +14,9 @@ export function appendOnly(words: string): string {
   return `${words} only`;
 }
 
-function spellFractionCheque({ signPrefix, unitCount, subunitFraction, unit }: Amount): string {
-  const numeral = signPrefix + spellInteger(unitCount, english);
-  return `${numeral} and ${subunitFraction} ${getNounForm(unit, 'other')}`;
+function spellFractionCheque(amount: Amount): string {
+  const numeral = amount.signPrefix + spellInteger(amount.unitCount, english);
+  return `${numeral} and ${formatSubunitFraction(amount)} ${getNounForm(amount.unit, 'other')}`;
 }
 
 export const english: Grammar = {

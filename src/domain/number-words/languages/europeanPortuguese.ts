@@ -26,5 +26,11 @@ export const europeanPortuguese: Grammar = {
     EUR: { unit: ['euro', 'euros'], subunit: CENTIMO },
     GBP: { unit: ['libra esterlina', 'libras esterlinas'], subunit: ['péni', 'pence'] },
     USD: { unit: ['dólar', 'dólares'], subunit: CENTIMO },
+    // CLDR has a wrong plural for these.
+    AED: { unit: ['dirham dos Emirados', 'dirhams dos Emirados'] },
+    BMD: { unit: ['dólar bermudense', 'dólares bermudenses'] },
+    BZD: { unit: ['dólar belizense', 'dólares belizenses'] },
+    CRC: { unit: ['colon costa-riquenho', 'colons costa-riquenhos'] },
+    KRW: { unit: ['won sul-coreano', 'wons sul-coreanos'] },
   },
 };

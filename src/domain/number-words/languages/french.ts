@@ -5,23 +5,35 @@ import type { Grammar, Noun } from '../Grammar';
 import { selectSingularBelowTwo } from '../pluralRules';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
-// "Million" is a noun, so "cents" and "vingts" keep their s. CLDR has "deux cent millions".
-const SCALE_RULES = {
-  2e6: '<%masculine< millions[ >>]',
-  2e9: '<%masculine< milliards[ >>]',
-  2e12: '<%masculine< billions[ >>]',
+function createCorrections(onesRuleSet: string): Record<string, string> {
+  const ones = `[>%${onesRuleSet}>]`;
+  return {
+    20: `vingt${ones}`,
+    30: `trente${ones}`,
+    40: `quarante${ones}`,
+    50: `cinquante${ones}`,
+    '60/20': `soixante${ones}`,
+    // "Million" is a noun, so "cents" and "vingts" keep their s. CLDR has "deux cent millions".
+    2e6: '<%masculine< millions[ >>]',
+    2e9: '<%masculine< milliards[ >>]',
+    2e12: '<%masculine< billions[ >>]',
+  };
+}
+
+const CORRECTIONS: RuleLayer = {
+  masculine: createCorrections('et-un'),
+  feminine: createCorrections('et-une'),
+  // The ones supply the separator after the tens, so that "et" takes spaces. CLDR's "vingt-et-un"
+  // is the 1990 spelling, while its other numbers are traditional.
+  'et-un': { 1: ' et un', 2: '-=%masculine=', 11: ' et onze', 12: '-=%masculine=' },
+  'et-une': { 1: ' et une', 2: '-=%feminine=', 11: ' et onze', 12: '-=%feminine=' },
 };
-const CORRECTIONS: RuleLayer = { masculine: SCALE_RULES, feminine: SCALE_RULES };
 
 const CENT: Noun = ['cent', 'cents'];
 const CENTIME: Noun = ['centime', 'centimes'];
 
-const formatHyphenatedInteger = createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]);
-
 export const french: Grammar = {
-  // CLDR's "vingt-et-un" is the 1990 spelling, while its other numbers are traditional.
-  formatInteger: (value, ruleSetName) =>
-    formatHyphenatedInteger(value, ruleSetName).replace(/-et-/g, ' et '),
+  formatInteger: createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]),
   genders: { feminine: /^(couronne|gourde|hryvnia|livre|pataca|roupie)/ },
   selectPlural: selectSingularBelowTwo,
   minusPrefix: 'moins ',
@@ -43,5 +55,7 @@ export const french: Grammar = {
     USD: { unit: ['dollar', 'dollars'], subunit: CENT },
     XAF: { unit: ['franc CFA', 'francs CFA'] },
     XOF: { unit: ['franc CFA', 'francs CFA'] },
+    // CLDR has a wrong plural for this one.
+    KWD: { unit: ['dinar koweïtien', 'dinars koweïtiens'] },
   },
 };

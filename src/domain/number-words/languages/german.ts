@@ -33,5 +33,9 @@ export const german: Grammar = {
     EUR: { unit: ['Euro'], subunit: ['Cent'] },
     GBP: { unit: ['Pfund Sterling'], subunit: ['Penny', 'Pence'] },
     USD: { unit: ['US-Dollar'], subunit: ['Cent'] },
+    // CLDR has a wrong plural for these.
+    CNY: { unit: ['Chinesischer Yuan', 'Chinesische Yuan'] },
+    PGK: { unit: ['Papua-neuguineischer Kina', 'Papua-neuguineische Kina'] },
+    RSD: { unit: ['Serbischer Dinar', 'Serbische Dinar'] },
   },
 };

@@ -42,5 +42,7 @@ export const greek: Grammar = {
     EUR: { unit: ['ευρώ'], subunit: ['λεπτό', 'λεπτά'] },
     GBP: { unit: ['λίρα Αγγλίας', 'λίρες Αγγλίας'], subunit: ['πένα', 'πένες'] },
     USD: { unit: ['δολάριο', 'δολάρια'], subunit: ['σεντ'] },
+    // CLDR has a wrong plural for this one.
+    IDR: { unit: ['ρουπία Ινδονησίας', 'ρουπίες Ινδονησίας'] },
   },
 };

@@ -19,6 +19,7 @@ export const hindi: Grammar = {
     EUR: { unit: ['यूरो'], subunit: ['सेंट'] },
     GBP: { unit: ['पाउंड'], subunit: ['पेनी', 'पेंस'] },
     INR: { unit: ['रुपया', 'रुपये'], subunit: ['पैसा', 'पैसे'] },
+    // CLDR has no name for SVC in this language.
     SVC: { unit: ['सल्वाडोर कोलोन'] },
     USD: { unit: ['डॉलर'], subunit: ['सेंट'] },
   },

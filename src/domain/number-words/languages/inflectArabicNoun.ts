@@ -1,4 +1,5 @@
 interface ArabicNounForms {
+  gender: 'masculine' | 'feminine';
   /** Null for a loanword that does not inflect. */
   dual: string | null;
   plural: string;
@@ -31,24 +32,35 @@ function toFeminine(word: string): string {
 }
 
 /** Inflects a noun that is followed by adjectives, which agree, or by a genitive, which does not. */
-export function inflectArabicNoun(singular: string): ArabicNounForms {
+function deriveForms(singular: string): ArabicNounForms {
   const words = singular.split(' ');
   const [head = '', ...modifiers] = words;
+  const gender = FEMININE_ENDING.test(head) ? 'feminine' : 'masculine';
   if (VOWEL_ENDING.test(head)) {
-    return { dual: null, plural: singular, accusative: singular };
+    return { gender, dual: null, plural: singular, accusative: singular };
   }
   const pluralHead = BROKEN_PLURALS[head] ?? `${head.replace(FEMININE_ENDING, '')}ات`;
   if (!modifiers.every((word) => ADJECTIVE.test(word))) {
     return {
+      gender,
       dual: [toConstructDual(head), ...modifiers].join(' '),
       plural: [pluralHead, ...modifiers].join(' '),
       accusative: singular,
     };
   }
   return {
+    gender,
     dual: words.map((word) => `${toConstructDual(word)}ن`).join(' '),
     // The adjective of a non-human plural is feminine singular.
     plural: [pluralHead, ...modifiers.map(toFeminine)].join(' '),
     accusative: words.map(toAccusative).join(' '),
   };
+}
+
+const formsBySingular = new Map<string, ArabicNounForms>();
+
+export function inflectArabicNoun(singular: string): ArabicNounForms {
+  const forms = formsBySingular.get(singular) ?? deriveForms(singular);
+  formsBySingular.set(singular, forms);
+  return forms;
 }

@@ -37,5 +37,7 @@ export const italian: Grammar = {
     EUR: { unit: ['euro'], subunit: CENTESIMO },
     GBP: { unit: ['sterlina', 'sterline'], subunit: ['penny', 'pence'] },
     USD: { unit: ['dollaro', 'dollari'], subunit: CENTESIMO },
+    // CLDR has a wrong plural for this one.
+    RSD: { unit: ['dinaro serbo', 'dinari serbi'] },
   },
 };

@@ -27,6 +27,7 @@ export const kazakh: Grammar = {
     EUR: { unit: ['еуро'], subunit: ['цент'] },
     GBP: { unit: ['фунт стерлинг'], subunit: ['пенс'] },
     KZT: { unit: ['теңге'], subunit: ['тиын'] },
+    // CLDR has no name for SVC in this language.
     SVC: { unit: ['Сальвадор колоны'] },
     USD: { unit: ['АҚШ доллары'], subunit: ['цент'] },
   },

@@ -20,5 +20,7 @@ export const lithuanian: Grammar = {
       subunit: ['pensas', 'pensai', 'pensų'],
     },
     USD: { unit: ['JAV doleris', 'JAV doleriai', 'JAV dolerių'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    SVC: { unit: ['Salvadoro kolonas', 'Salvadoro kolonai', 'Salvadoro kolonų'] },
   },
 };

@@ -22,6 +22,7 @@ export const malay: Grammar = {
     GBP: { unit: ['paun sterling'], subunit: ['peni'] },
     MYR: { unit: ['ringgit'], subunit: ['sen'] },
     SGD: { unit: ['dolar Singapura'], subunit: ['sen'] },
+    // CLDR has no name for SVC in this language.
     SVC: { unit: ['colón El Salvador'] },
     USD: { unit: ['dolar AS'], subunit: ['sen'] },
   },

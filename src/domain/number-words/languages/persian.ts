@@ -19,6 +19,7 @@ export const persian: Grammar = {
     EUR: { unit: ['یورو'], subunit: ['سنت'] },
     GBP: { unit: ['پوند'], subunit: ['پنی'] },
     IRR: { unit: ['ریال'], subunit: ['دینار'] },
+    // CLDR has no name for SVC in this language.
     SVC: { unit: ['کولون السالوادور'] },
     TJS: { unit: ['سامانی'], subunit: ['درم'] },
     USD: { unit: ['دلار'], subunit: ['سنت'] },

@@ -24,5 +24,7 @@ export const polish: Grammar = {
     GBP: { unit: ['funt', 'funty', 'funtów'], subunit: ['pens', 'pensy', 'pensów'] },
     PLN: { unit: ['złoty', 'złote', 'złotych'], subunit: ['grosz', 'grosze', 'groszy'] },
     USD: { unit: ['dolar', 'dolary', 'dolarów'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    SVC: { unit: ['colon salwadorski', 'colony salwadorskie', 'colonów salwadorskich'] },
   },
 };

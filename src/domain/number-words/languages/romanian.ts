@@ -71,5 +71,7 @@ export const romanian: Grammar = {
     MDL: { unit: ['leu moldovenesc', 'lei moldovenești'], subunit: BAN },
     RON: { unit: ['leu', 'lei'], subunit: BAN },
     USD: { unit: ['dolar', 'dolari'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    TMT: { unit: ['manat turkmen', 'manați turkmeni'] },
   },
 };

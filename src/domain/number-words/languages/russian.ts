@@ -33,5 +33,7 @@ export const russian: Grammar = {
     KZT: { unit: ['тенге'], subunit: ['тиын', 'тиына', 'тиынов'] },
     RUB: { unit: ['рубль', 'рубля', 'рублей'], subunit: KOPECK },
     USD: { unit: ['доллар США', 'доллара США', 'долларов США'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    SVC: { unit: ['сальвадорский колон', 'сальвадорских колона', 'сальвадорских колонов'] },
   },
 };

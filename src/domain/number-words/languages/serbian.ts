@@ -41,5 +41,8 @@ export const serbian: Grammar = {
     GBP: { unit: ['funta', 'funte', 'funti'], subunit: ['peni', 'penija'] },
     RSD: { unit: ['dinar', 'dinara'], subunit: ['para', 'pare', 'para'] },
     USD: { unit: ['dolar', 'dolara'], subunit: CENT },
+    // CLDR has a wrong plural for these.
+    UAH: { unit: ['ukrajinska grivna', 'ukrajinske grivne', 'ukrajinskih grivni'] },
+    XCG: { unit: ['karipski gulden', 'karipska guldena', 'karipskih guldena'] },
   },
 };

@@ -19,5 +19,8 @@ export const swedish: Grammar = {
     GBP: { unit: ['pund'], subunit: ['penny', 'pence'] },
     SEK: { unit: ['krona', 'kronor'], subunit: ['öre'] },
     USD: { unit: ['dollar'], subunit: ['cent'] },
+    // CLDR has a wrong plural for these.
+    AED: { unit: ['emiratisk dirham', 'emiratiska dirham'] },
+    XCG: { unit: ['karibisk gulden', 'karibiska gulden'] },
   },
 };

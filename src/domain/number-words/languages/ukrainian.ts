@@ -39,5 +39,7 @@ export const ukrainian: Grammar = {
     },
     UAH: { unit: ['гривня', 'гривні', 'гривень'], subunit: ['копійка', 'копійки', 'копійок'] },
     USD: { unit: ['долар США', 'долари США', 'доларів США'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    SVC: { unit: ['сальвадорський колон', 'сальвадорські колони', 'сальвадорських колонів'] },
   },
 };

@@ -44,6 +44,7 @@ export const urdu: Grammar = {
     GBP: { unit: ['پاؤنڈ'], subunit: ['پینی', 'پینس'] },
     INR: { unit: ['بھارتی روپیہ', 'بھارتی روپے'], subunit: PAISA },
     PKR: { unit: ['روپیہ', 'روپے'], subunit: PAISA },
+    // CLDR has no name for SVC in this language.
     SVC: { unit: ['سلواڈور کولون'] },
     USD: { unit: ['ڈالر'], subunit: ['سینٹ'] },
   },

@@ -42,11 +42,17 @@ export function createRuleFormatter(
   layers: RuleLayer[],
   selectPlural: PluralRule = selectSingularForOne,
 ): RuleFormatter {
-  const ruleSets: Record<string, RuleSet> = {};
+  const ruleSets = new Map<string, RuleSet>();
+
+  function loadRuleSet(ruleSetName: string): RuleSet {
+    const ruleSet = { rules: parseRules(ruleSetName, layers), cachedSpellings: new Map() };
+    ruleSets.set(ruleSetName, ruleSet);
+    return ruleSet;
+  }
 
   function applyRule({ divisor, tokens, multipleTokens }: Rule, value: bigint): string {
     const quotient = value / divisor;
-    const remainder = value % divisor;
+    const remainder = value - quotient * divisor;
     let text = '';
     for (const token of remainder === 0n ? multipleTokens : tokens) {
       switch (token.kind) {
@@ -70,8 +76,7 @@ export function createRuleFormatter(
   }
 
   function formatInteger(value: bigint, ruleSetName: string): string {
-    ruleSets[ruleSetName] ??= { rules: parseRules(ruleSetName, layers), cachedSpellings: new Map() };
-    const { rules, cachedSpellings } = ruleSets[ruleSetName];
+    const { rules, cachedSpellings } = ruleSets.get(ruleSetName) ?? loadRuleSet(ruleSetName);
     if (value >= CACHED_VALUE_LIMIT) {
       return applyRule(findRule(rules, value, ruleSetName), value);
     }

@@ -27,8 +27,8 @@ export const LIGHT_COLORS = {
   blueMuted: '#E3E6FB',
   green: '#14784B',
   greenMuted: '#E0F1E8',
-  orange: '#B85309',
-  orangeMuted: '#FDF3EA',
+  orange: '#AD4D07',
+  orangeMuted: '#FAEDE1',
   purple: '#7A3BC9',
   purpleMuted: '#EFE6F9',
 };

@@ -9,7 +9,7 @@ import { Text } from '../../../ui/Text';
 import { GUTTER, KEY_GAP, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { PickerButton } from './PickerButton';
-import type { PickerField } from './PickerPrompt';
+import type { PickerField } from '../../../common/pickers/PickerPrompt';
 
 const CHIP_HIT_SLOP = 3;
 
@@ -18,7 +18,7 @@ interface PickerRowProps {
   errorMessage?: string;
 }
 
-/** A `RowGroup` row with a label, and a `DateChip` or `WallTimeChips` at the end. */
+/** A `RowGroup` row with a label at the start and chips at the end. */
 export function PickerRow({
   label,
   errorMessage,

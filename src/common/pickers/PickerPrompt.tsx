@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDeviceLocale } from '../../../common/settings/DeviceLocaleContext';
-import { useSettings } from '../../../common/settings/SettingsContext';
-import type { DateTimePickerProps } from '../../../services/DateTimePicker';
-import { useServices } from '../../../services/ServicesContext';
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { Sheet } from '../../../ui/overlays/Sheet';
-import { useTheme } from '../../../ui/theme/ThemeContext';
+import { useDeviceLocale } from '../settings/DeviceLocaleContext';
+import { useSettings } from '../settings/SettingsContext';
+import type { DateTimePickerProps } from '../../services/DateTimePicker';
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Sheet } from '../../ui/overlays/Sheet';
+import { useTheme } from '../../ui/theme/ThemeContext';
 
 export type PickerField = Pick<DateTimePickerProps, 'mode' | 'label' | 'value' | 'onChange'>;
 

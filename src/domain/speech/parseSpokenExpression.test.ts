@@ -1,3 +1,8 @@
+import * as fc from 'fast-check';
+
+import { parseExpression } from '../expression/parseExpression';
+import { tokenizeExpression } from '../expression/tokenizeExpression';
+import { ENGLISH_VOCABULARY } from './englishVocabulary';
 import { parseSpokenExpression } from './parseSpokenExpression';
 
 test.each([
@@ -23,7 +28,8 @@ test.each([
   ['five factorial', '5!'],
   ['2 plus 5!', '2+5'],
   ['sine of thirty', 'sin(30)'],
-  ['natural log of e', 'ln(e)'],
+  ['natural log of e', 'ln(ℯ)'],
+  ['inverse tangent of one', 'atan(1)'],
   ['two pi', '2π'],
   ['$20 times 3', '20×3'],
   ['two dollars and five cents times three', '2.05×3'],
@@ -76,4 +82,19 @@ describe('outside English', () => {
   test('gives no word its English meaning', () => {
     expect(parseSpokenExpression('1 Billion', createLocale({}))).toMatchObject({ word: 'Billion' });
   });
+});
+
+test('returns only expressions that the calculator can parse', () => {
+  const phrases = ENGLISH_VOCABULARY.filter(([type]) => type !== 'unsupported').map(
+    ([, phraseList]) => phraseList.split(',')[0],
+  );
+  const phrase = fc.oneof(fc.constantFrom('two', 'minus', 'e'), fc.constantFrom(...phrases));
+  fc.assert(
+    fc.property(fc.array(phrase, { minLength: 2, maxLength: 5 }), (spokenPhrases) => {
+      const result = parseSpokenExpression(spokenPhrases.join(' '));
+      fc.pre(result.status === 'ok');
+
+      expect(parseExpression(tokenizeExpression(result.value))).toHaveProperty('kind');
+    }),
+  );
 });

@@ -1,16 +1,21 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAdLayoutLock } from '../../common/ads/useAdLayoutLock';
+import { MicButton } from '../../common/recognition/voice/MicButton';
+import { VoiceStatus } from '../../common/recognition/voice/VoiceStatus';
 import type { ToolParams } from '../../common/routes/routes';
 import { BackButton } from '../../ui/screen/BackButton';
 import { Screen } from '../../ui/screen/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { GUTTER } from '../../ui/theme/metrics';
 import { CalculatorDisplay } from './CalculatorDisplay';
 import { CalculatorHistoryButton } from './CalculatorHistoryButton';
 import { CalculatorKeypad } from './CalculatorKeypad';
 import { useCalculator } from './useCalculator';
+import { useCalculatorVoiceInput } from './useCalculatorVoiceInput';
 
 const MODES = ['basic', 'scientific'] as const;
 
@@ -23,7 +28,9 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const calculator = useCalculator(params?.receivedValue);
+  const voiceInput = useCalculatorVoiceInput(calculator);
   const isPushed = name === 'calc';
+  useAdLayoutLock(calculator.state.expression !== '');
 
   // The tab stays mounted, so a history entry arrives as a change of `params`.
   const restoreInputs = useEffectEvent(calculator.restoreInputs);
@@ -45,10 +52,19 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
           />
         </View>
         <View style={styles.actions}>
+          <MicButton voiceInput={voiceInput} />
           <CalculatorHistoryButton onSelect={calculator.restoreInputs} />
         </View>
       </View>
-      <CalculatorDisplay calculator={calculator} />
+      <View style={styles.displayArea}>
+        {voiceInput.state.status === 'idle' ? (
+          <CalculatorDisplay calculator={calculator} />
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.voiceStatus}>
+            <VoiceStatus voiceInput={voiceInput} />
+          </ScrollView>
+        )}
+      </View>
       <CalculatorKeypad
         mode={calculator.mode}
         onKeyPress={calculator.pressKey}
@@ -63,4 +79,12 @@ const styles = StyleSheet.create({
   header: { paddingTop: 8, paddingHorizontal: 8, flexDirection: 'row', alignItems: 'center' },
   modes: { flexShrink: 1, minWidth: 176, paddingStart: 8 },
   actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  // The basis is the minimum height; the keypad shrinks to leave it.
+  displayArea: { flexGrow: 1, flexBasis: '26%', minHeight: 146 },
+  voiceStatus: {
+    flexGrow: 1,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    justifyContent: 'center',
+  },
 });

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Image, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getPhotoUri, type Photo } from '../../../services/Photo';
+import type { NumberRegion } from '../../../services/RecognitionService';
+import { DARK_COLORS } from '../../../ui/theme/colors';
+import { GUTTER, LEFT_TO_RIGHT, MAX_CONTENT_WIDTH, RADII } from '../../../ui/theme/metrics';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.42;
+
+/** Keeps a box's border clear of the digits. */
+const BOX_PADDING = 4;
+
+interface ScannedPhotoProps {
+  photo: Photo;
+  regions?: NumberRegion[];
+  likelyTotal?: string;
+  onSelect: (number: string) => void;
+}
+
+/** The photo with a box around each number. Screen readers use the chips beneath it instead. */
+export function ScannedPhoto({
+  photo,
+  regions = [],
+  likelyTotal,
+  onSelect,
+}: ScannedPhotoProps): ReactElement {
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  const maxWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const maxHeight = window.height * MAX_WINDOW_HEIGHT_RATIO;
+  const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
+  const size = { width: photo.width * scale, height: photo.height * scale };
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.result }]}>
+      <View style={LEFT_TO_RIGHT}>
+        <Image source={{ uri: getPhotoUri(photo) }} accessibilityIgnoresInvertColors style={size} />
+        {regions.map(({ number, x, y, width, height }, index) => (
+          <Pressable
+            key={index}
+            tabIndex={-1}
+            onPress={() => onSelect(number)}
+            style={[
+              styles.box,
+              {
+                left: x * size.width - BOX_PADDING,
+                top: y * size.height - BOX_PADDING,
+                width: width * size.width + 2 * BOX_PADDING,
+                height: height * size.height + 2 * BOX_PADDING,
+                borderColor: number === likelyTotal ? colors.accent : DARK_COLORS.primary,
+              },
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADII.card, overflow: 'hidden', alignItems: 'center' },
+  box: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
+});

@@ -4,6 +4,8 @@ const path = require('node:path');
 const config = getDefaultConfig(__dirname);
 
 // Metro watches only workspaces by default, so edits to these directories would not reload.
-config.watchFolders.push(path.join(__dirname, '../src'), path.join(__dirname, '../test'));
+for (const directory of ['assets', 'src', 'test']) {
+  config.watchFolders.push(path.join(__dirname, '..', directory));
+}
 
 module.exports = config;

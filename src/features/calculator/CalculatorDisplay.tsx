@@ -72,8 +72,7 @@ export function CalculatorDisplay({ calculator }: { calculator: Calculator }): R
 }
 
 const styles = StyleSheet.create({
-  // The basis is the display's minimum height; the keypad shrinks to leave it.
-  display: { flexGrow: 1, flexBasis: '26%', minHeight: 146, paddingTop: 6, paddingHorizontal: 20 },
+  display: { flex: 1, paddingTop: 6, paddingHorizontal: 20 },
   chipScrollView: { flexGrow: 0, flexShrink: 0 },
   chips: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', gap: 6 },
   fill: { flex: 1 },

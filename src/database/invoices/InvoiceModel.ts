@@ -21,11 +21,12 @@ export const invoiceTable = tableSchema({
     { name: 'prices_include_tax', type: 'boolean' },
     { name: 'words_language', type: 'string' },
     { name: 'second_words_language', type: 'string', isOptional: true },
-    { name: 'issue_date', type: 'string', isIndexed: true },
+    { name: 'issue_date', type: 'string' },
     { name: 'due_date', type: 'string', isOptional: true },
     { name: 'notes', type: 'string' },
     { name: 'total', type: 'string' },
     { name: 'search_text', type: 'string' },
+    { name: 'sort_key', type: 'string', isIndexed: true },
     { name: 'created_at', type: 'number' },
     { name: 'updated_at', type: 'number', isIndexed: true },
     { name: 'snapshot_json', type: 'string', isOptional: true },
@@ -54,6 +55,8 @@ export class InvoiceModel extends Model {
   @field('total') total!: string;
   /** The client's name, folded by `normalizeSearchText`. */
   @field('search_text') searchText!: string;
+  /** The list's order, starting with `issueDate`. WatermelonDB has no index over several columns. */
+  @field('sort_key') sortKey!: string;
   @field('created_at') createdAt!: number;
   @field('updated_at') updatedAt!: number;
   @field('snapshot_json') snapshotJson!: string | null;

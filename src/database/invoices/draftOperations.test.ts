@@ -17,6 +17,12 @@ function changeDraft(invoiceId, changes) {
   return updateDraft(database, { ...SAMPLE_TIME, invoiceId, edit: () => changes });
 }
 
+test('a first draft in rupees is spelled in Indian English', async () => {
+  await updateSettings(database, { defaultCurrency: 'INR' });
+
+  expect((await prepareDraft(database, 'id', SAMPLE_TIME)).wordsLanguage).toBe('en-IN');
+});
+
 describe('prepareDraft', () => {
   beforeEach(() => storeDraft(database, { wordsLanguage: 'fr' }));
 

@@ -35,9 +35,7 @@ export async function listInvoices(
   const records = await queryInvoices(
     database,
     ...createFilterClauses(filter),
-    Q.sortBy('issue_date', Q.desc),
-    Q.sortBy('updated_at', Q.desc),
-    Q.sortBy('number', Q.desc),
+    Q.sortBy('sort_key', Q.desc),
     Q.take(limit),
   ).fetch();
   return records.map(toInvoiceSummary);
@@ -51,7 +49,7 @@ export async function listMonthTotals(
 ): Promise<MonthTotal[]> {
   const records = await queryInvoices(
     database,
-    Q.where('issue_date', Q.gte(firstMonth)),
+    Q.where('sort_key', Q.gte(firstMonth)),
     Q.where('status', 'issued'),
     ...createFilterClauses(filter),
   ).fetch();

@@ -26,6 +26,7 @@ function toInvoiceFields({ id: _id, seller, client, lines, snapshot, ...fields }
     clientTaxNumber: client.taxNumber,
     total: totals.total,
     searchText: normalizeSearchText(client.name),
+    sortKey: [fields.issueDate, new Date(fields.updatedAt).toISOString(), fields.number].join(' '),
     snapshotJson: snapshot === null ? null : JSON.stringify(snapshot),
   };
 }

@@ -1,6 +1,18 @@
+import type { WordsLanguage } from '../languages/Language';
 import type { Settings } from '../settings/Settings';
 import type { Draft, InvoiceContent } from './Invoice';
 import { getLocalDate, type LocalTime } from './LocalTime';
+
+/** Keyed by interface language and default currency. */
+const REGIONAL_LANGUAGES: Record<string, WordsLanguage> = {
+  'en GBP': 'en-GB',
+  'en INR': 'en-IN',
+  'pt EUR': 'pt-PT',
+};
+
+function getDefaultWordsLanguage({ uiLanguage, defaultCurrency }: Settings): WordsLanguage {
+  return REGIONAL_LANGUAGES[`${uiLanguage} ${defaultCurrency}`] ?? uiLanguage;
+}
 
 export function createDraft(id: string, content: InvoiceContent, time: LocalTime): Draft {
   return {
@@ -35,7 +47,7 @@ export function createInitialContent(
     lines: [],
     currency: settings.defaultCurrency,
     pricesIncludeTax: previousInvoice?.pricesIncludeTax ?? false,
-    wordsLanguage: previousInvoice?.wordsLanguage ?? settings.uiLanguage,
+    wordsLanguage: previousInvoice?.wordsLanguage ?? getDefaultWordsLanguage(settings),
     secondWordsLanguage: previousInvoice?.secondWordsLanguage ?? null,
     dueDate: null,
     notes: '',

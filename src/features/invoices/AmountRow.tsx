@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RowContainer } from '../../ui/RowContainer';
 import { rowStyles } from '../../ui/rowStyles';
 import { Text } from '../../ui/Text';
 import { CARD_GAP } from '../../ui/theme/metrics';
-import { Touchable, type TouchableProps } from '../../ui/Touchable';
+import type { TouchableProps } from '../../ui/Touchable';
 
 /** A longer amount takes a line of its own below the title. */
 const MAX_INLINE_AMOUNT_LENGTH = 15;
@@ -29,8 +30,8 @@ export function AmountRow({
   const { fontScale } = useWindowDimensions();
   const isStacked = amountText.length * fontScale > MAX_INLINE_AMOUNT_LENGTH;
   const label = [title, subtitle, amountText].join(', ');
-  const content = (
-    <>
+  return (
+    <RowContainer label={label} style={styles.row} {...touchableProps}>
       {leading}
       <View style={[rowStyles.fill, !isStacked && styles.inline]}>
         <View style={!isStacked && rowStyles.fill}>
@@ -46,19 +47,7 @@ export function AmountRow({
           {badge}
         </View>
       </View>
-    </>
-  );
-  if (!touchableProps.onPress) {
-    return (
-      <View accessible aria-label={label} style={[rowStyles.row, styles.row]}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable label={label} style={[rowStyles.row, styles.row]} {...touchableProps}>
-      {content}
-    </Touchable>
+    </RowContainer>
   );
 }
 

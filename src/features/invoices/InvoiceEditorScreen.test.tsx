@@ -170,6 +170,17 @@ describe('a stored draft', () => {
     expect(screen.getByText('Subtotal $4,417.40 · Tax $662.60')).toBeVisible();
   });
 
+  test('takes a due date from the calendar', async () => {
+    await pressButton('More options');
+    await pressButton('Due date');
+    await pressButton('Choose a date');
+
+    await enterText('Due date', '2027-03-31');
+    await pressButton('Done');
+
+    expect(getButton('Due date')).toHaveAccessibilityValue({ text: 'Mar 31, 2027' });
+  });
+
   test('prints the chosen due date', async () => {
     await pressButton('More options');
     await pressButton('Due date');

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Party, PartyRole } from '../../../domain/invoice/Invoice';
 import { Icon } from '../../../ui/Icon';
+import { RowContainer } from '../../../ui/RowContainer';
 import { rowStyles } from '../../../ui/rowStyles';
 import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
 
 interface PartyRowProps {
   partyRole: PartyRole;
@@ -24,8 +24,8 @@ export function PartyRow({ partyRole, party, onPress }: PartyRowProps): ReactEle
   const placeholder = onPress ? t(`invoices.${partyRole}.placeholder`) : '–';
   const name = party.name || placeholder;
   const spokenValue = [name, details].filter(Boolean).join(', ');
-  const content = (
-    <>
+  return (
+    <RowContainer label={label} aria-valuetext={spokenValue} onPress={onPress}>
       <Text variant="caption" color="textMuted" style={styles.label}>
         {label}
       </Text>
@@ -39,20 +39,8 @@ export function PartyRow({ partyRole, party, onPress }: PartyRowProps): ReactEle
           </Text>
         )}
       </View>
-    </>
-  );
-  if (onPress === undefined) {
-    return (
-      <View accessible aria-label={label} aria-valuetext={spokenValue} style={rowStyles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable label={label} aria-valuetext={spokenValue} onPress={onPress} style={rowStyles.row}>
-      {content}
-      <Icon source={ChevronRight} color="textMuted" size={18} isDirectional />
-    </Touchable>
+      {onPress && <Icon source={ChevronRight} color="textMuted" size={18} isDirectional />}
+    </RowContainer>
   );
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../common/formatting/useFormatters';
+import { PickerPrompt } from '../../../common/pickers/PickerPrompt';
 import { useLocalTime } from '../../../common/settings/useLocalTime';
 import { getLocalDate } from '../../../domain/invoice/LocalTime';
 import { RowGroup } from '../../../ui/Card';
@@ -20,10 +21,11 @@ export function DueDateRow({ dueDate, onChange }: DueDateRowProps): ReactElement
   const { t } = useTranslation();
   const { formatIsoDate } = useFormatters();
   const getLocalTime = useLocalTime();
-  const [isOpen, setIsOpen] = useState(false);
+  const [overlay, setOverlay] = useState<'terms' | 'calendar' | null>(null);
+  const closeOverlay = () => setOverlay(null);
 
   function selectDate(date: string | null) {
-    setIsOpen(false);
+    closeOverlay();
     onChange(date);
   }
 
@@ -45,10 +47,10 @@ export function DueDateRow({ dueDate, onChange }: DueDateRowProps): ReactElement
       <ValueRow
         label={t('invoices.dueDate')}
         value={dueDate === null ? undefined : formatIsoDate(dueDate, 'medium')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOverlay('terms')}
       />
-      {isOpen && (
-        <Sheet title={t('invoices.dueDate')} onClose={() => setIsOpen(false)}>
+      {overlay === 'terms' && (
+        <Sheet title={t('invoices.dueDate')} onClose={closeOverlay}>
           <RowGroup>
             <OptionRow
               option={{ value: '', label: t('invoices.noDueDate') }}
@@ -56,8 +58,18 @@ export function DueDateRow({ dueDate, onChange }: DueDateRowProps): ReactElement
               onPress={() => selectDate(null)}
             />
             {PAYMENT_TERMS_DAYS.map(renderTerm)}
+            <ValueRow label={t('invoices.chooseDate')} onPress={() => setOverlay('calendar')} />
           </RowGroup>
         </Sheet>
+      )}
+      {overlay === 'calendar' && (
+        <PickerPrompt
+          mode="date"
+          label={t('invoices.dueDate')}
+          value={dueDate ?? getLocalDate(getLocalTime())}
+          onChange={onChange}
+          onClose={closeOverlay}
+        />
       )}
     </>
   );

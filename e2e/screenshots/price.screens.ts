@@ -16,8 +16,8 @@ async function fillPrice(
 
 async function addItem(app, t, description) {
   await app.pressButton(t('price.addToInvoice'));
-  await app.enterText(t('price.description'), description);
-  await app.pressButton(t('price.addItem'));
+  await app.enterText(t('invoices.description'), description);
+  await app.pressButton(t('invoices.addItem'));
 }
 
 captureState('price-empty', (app) => app.openTool('price'));

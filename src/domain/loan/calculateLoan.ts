@@ -21,7 +21,7 @@ export interface RepaymentPlan {
   schedule: ScheduleRow[];
 }
 
-export type LoanErrorCode = 'termOutOfRange' | 'principalMissing' | 'paymentTooSmall';
+type LoanErrorCode = 'termOutOfRange' | 'principalMissing' | 'paymentTooSmall';
 
 function calculateUnroundedPayment(inputs: LoanInputs, openingBalance: Decimal): Decimal {
   if (inputs.mode === 'fixedProfit' || new Decimal(inputs.annualRatePercent).isZero()) {

@@ -10,7 +10,7 @@ const MIN_MARKUP_PERCENT = -100;
 const PERCENT_FRACTION_DIGITS = 2;
 
 /** Rounded amounts for which cost + profit = net and net + tax = gross. A loss is negative. */
-export interface SaleBreakdown {
+interface SaleBreakdown {
   cost: string;
   profit: string;
   net: string;

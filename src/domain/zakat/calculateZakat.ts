@@ -12,7 +12,7 @@ import { METALS, type Metal, type ZakatInputs } from './ZakatInputs';
 
 export const ZAKAT_PERCENT = '2.5';
 
-export interface NisabThreshold {
+interface NisabThreshold {
   metal: Metal;
   amount: string;
 }

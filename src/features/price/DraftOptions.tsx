@@ -43,7 +43,7 @@ export function DraftOptions({ currency, selectedId, onSelect }: DraftOptionsPro
       />
       <RowGroup>
         <OptionRow
-          option={{ value: 'new', label: t('price.newDraft') }}
+          option={{ value: 'new', label: t('invoices.new') }}
           isSelected={selectedId === null}
           onPress={() => onSelect(null)}
         />
@@ -52,7 +52,7 @@ export function DraftOptions({ currency, selectedId, onSelect }: DraftOptionsPro
             key={id}
             option={{
               value: id,
-              label: clientName.trim() || t('price.unnamedDraft'),
+              label: clientName.trim() || t('invoices.noClient'),
               caption: `${formatMoney(total, currency)} · ${formatTimestamp(updatedAt)}`,
             }}
             isSelected={selectedId === id}

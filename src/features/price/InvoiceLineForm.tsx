@@ -31,6 +31,8 @@ export function InvoiceLineForm({
   const [invoiceId, setInvoiceId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const { quantity, unitPrice, taxPercent, currency } = item;
+  const amountText = formatMath(`${formatNumber(quantity)} × ${formatMoney(unitPrice, currency)}`);
+  const taxText = t('invoices.taxRate', { percent: formatPercent(taxPercent) });
 
   function changeDescription(text: string) {
     setDescription(text);
@@ -55,7 +57,7 @@ export function InvoiceLineForm({
     <>
       <RowGroup>
         <TextField
-          label={t('price.description')}
+          label={t('invoices.description')}
           placeholder={t('price.descriptionPlaceholder')}
           value={description}
           onChangeText={changeDescription}
@@ -63,14 +65,12 @@ export function InvoiceLineForm({
           returnKeyType="done"
         />
         <ValueRow
-          label={formatMath(
-            `${formatNumber(quantity)} × ${formatMoney(unitPrice, currency)} + ${formatPercent(taxPercent)}`,
-          )}
+          label={`${amountText} · ${taxText}`}
           value={formatMoney(calculateInvoiceTotals([item], currency).total, currency)}
         />
       </RowGroup>
       <DraftOptions currency={currency} selectedId={invoiceId} onSelect={setInvoiceId} />
-      <Button label={t('price.addItem')} isBusy={isAdding} onPress={submitLine} />
+      <Button label={t('invoices.addItem')} isBusy={isAdding} onPress={submitLine} />
     </>
   );
 }

@@ -1,13 +1,11 @@
-import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
-import type { SummaryContext } from '../../common/history/ToolHistory';
 import { MoneyResultCard, type MoneyPart } from '../../common/money/MoneyResultCard';
 import type { ToolResult } from '../../common/result-actions/ToolResult';
 import { isLoss, type Pricing } from '../../domain/price/calculatePrice';
-import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
 import { getBatchProfitLabel, listPercentRows } from './pricingRows';
 
@@ -18,21 +16,37 @@ interface PriceResultCardProps {
   result: ToolResult | null;
 }
 
-function formatProfitLine(pricing: Pricing, currency: string, context: SummaryContext): string {
-  const { t, formatMoney } = context;
-  const rows = [
-    { label: getBatchProfitLabel(pricing, t), value: formatMoney(pricing.batch.profit, currency) },
+function ProfitFigures({ pricing, currency }: { pricing: Pricing; currency: string }) {
+  const { t } = useTranslation();
+  const context = { ...useFormatters(), t };
+  // A loss of less than a minor unit on each item shows only in the batch.
+  const hasLoss = [pricing.unit, pricing.batch].some(isLoss);
+  const figures = [
+    {
+      label: getBatchProfitLabel(pricing, t),
+      value: context.formatMoney(pricing.batch.profit, currency),
+    },
     ...listPercentRows(pricing, context),
   ];
-  return rows.map(({ label, value }) => t('money.figure', { label, value })).join(' · ');
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, value }) => (
+        <Text
+          key={label}
+          variant="caption"
+          color={hasLoss ? 'danger' : 'textMuted'}
+          style={styles.figure}
+        >
+          {t('money.figure', { label, value })}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 export function PriceResultCard({ pricing, ...cardProps }: PriceResultCardProps): ReactElement {
   const { t } = useTranslation();
-  const context = { ...useFormatters(), t };
   const unit = pricing?.unit;
-  // A loss of less than a minor unit on each item shows only in the batch.
-  const hasLoss = pricing !== null && [pricing.unit, pricing.batch].some(isLoss);
   const profitPart: MoneyPart =
     unit && isLoss(unit)
       ? { label: t('price.loss'), amount: unit.profit, color: 'danger' }
@@ -47,11 +61,17 @@ export function PriceResultCard({ pricing, ...cardProps }: PriceResultCardProps)
         profitPart,
         { label: t('tax.tax'), amount: unit?.tax, color: 'control' },
       ]}
-      accessory={hasLoss && <Badge text={t('price.belowCost')} tone="danger" icon={TrendingDown} />}
     >
-      <Text variant="caption" color={hasLoss ? 'danger' : 'textMuted'}>
-        {pricing ? formatProfitLine(pricing, cardProps.currency, context) : ' '}
-      </Text>
+      {pricing ? (
+        <ProfitFigures pricing={pricing} currency={cardProps.currency} />
+      ) : (
+        <Text variant="caption"> </Text>
+      )}
     </MoneyResultCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  figure: { maxWidth: '100%' },
+});

@@ -4,6 +4,7 @@ import { useDatabaseWrite } from '../../common/database/useDatabaseWrite';
 import { useStackNavigation } from '../../common/routes/routes';
 import { useDeviceLocale } from '../../common/settings/DeviceLocaleContext';
 import { addLineToDraft } from '../../database/invoices/draftLineOperations';
+import { MAX_LINE_COUNT } from '../../domain/invoice/Invoice';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlays/ToastContext';
 
@@ -45,10 +46,11 @@ export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvo
     }
     const addition = write.value;
     if (addition.status === 'error') {
-      showToast({ message: t('price.errors.draftUnavailable'), isError: true });
+      const message = t(`invoices.errors.${addition.code}`, { limit: MAX_LINE_COUNT });
+      showToast({ message, isError: true });
       return false;
     }
-    const openDraft = () => navigation.push('InvoiceEditor', { invoiceId: addition.value });
+    const openDraft = () => navigation.navigate('InvoiceEditor', { invoiceId: addition.value });
     showToast({
       message: t('price.itemAdded'),
       action: { label: t('price.openDraft'), onPress: openDraft },

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
 
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import type { ChartPoint } from './createChartData';
@@ -8,7 +8,7 @@ import type { ChartPoint } from './createChartData';
 const STROKE_WIDTH = 2.5;
 const FILL_OPACITY = 0.14;
 
-export interface Series {
+interface Series {
   label: string;
   color: string;
   points: ChartPoint[];
@@ -38,21 +38,23 @@ export function AreaPlot({
           return <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />;
         })}
         {series.map(({ label, color, points }) => (
-          <G key={label}>
-            <Polygon
-              points={formatPoints([{ x: 0, y: 0 }, ...points, { x: 1, y: 0 }])}
-              fill={color}
-              fillOpacity={FILL_OPACITY}
-            />
-            <Polyline
-              points={formatPoints(points)}
-              fill="none"
-              stroke={color}
-              strokeWidth={STROKE_WIDTH}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </G>
+          <Polygon
+            key={label}
+            points={formatPoints([{ x: 0, y: 0 }, ...points, { x: 1, y: 0 }])}
+            fill={color}
+            fillOpacity={FILL_OPACITY}
+          />
+        ))}
+        {series.map(({ label, color, points }) => (
+          <Polyline
+            key={label}
+            points={formatPoints(points)}
+            fill="none"
+            stroke={color}
+            strokeWidth={STROKE_WIDTH}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         ))}
       </Svg>
     </View>

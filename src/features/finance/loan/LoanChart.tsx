@@ -40,7 +40,7 @@ export function LoanChart({
   const { ticks, balancePoints, chargePoints } = createChartData(plan);
   const series = [
     { label: t('loan.balance'), color: colors.primary, points: balancePoints },
-    { label: t(`loan.${inputs.mode}.chargePaid`), color: colors.accent, points: chargePoints },
+    { label: t(`loan.${inputs.mode}.chargePaid`), color: colors.orange, points: chargePoints },
   ];
   return (
     <Card

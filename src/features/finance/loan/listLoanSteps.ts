@@ -23,7 +23,7 @@ function listPaymentSteps(
   }
   return [
     { label: t('loan.monthlyRate'), value: formatFormula`r = ${inputs.annualRatePercent}% ÷ 12` },
-    { label, value: formatFormula`${principal} × r ÷ (1 − (1 + r)^−${monthCount}) = ${payment}` },
+    { label, value: formatFormula`${principal} × r ÷ (1 − (1 + r)^(−${monthCount})) = ${payment}` },
   ];
 }
 

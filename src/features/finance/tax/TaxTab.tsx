@@ -76,7 +76,7 @@ export function TaxTab({ form, tabs }: { form: TaxForm; tabs: ReactNode }): Reac
         <CurrencyRow label={t('common.currency')} currency={currency} onChange={form.setCurrency} />
       </RowGroup>
       {inputs && breakdown && (
-        <ExpandableSection title={t('common.steps')}>
+        <ExpandableSection title={t('common.steps')} isInitiallyExpanded>
           <StepList steps={listTaxSteps(inputs, breakdown, context)} />
         </ExpandableSection>
       )}

@@ -1,6 +1,7 @@
 import type { SummaryContext } from '../../../common/history/ToolHistory';
+import { padAmount } from '../../../domain/invoice/padAmount';
 import { Decimal } from '../../../domain/numbers/Decimal';
-import type { Report, ReportRow, ReportTable } from '../../../domain/report/Report';
+import type { Report, ReportRow } from '../../../domain/report/Report';
 import type { ZakatAssessment } from '../../../domain/zakat/calculateZakat';
 import { listHeldMetals } from '../../../domain/zakat/metalQuantities';
 import type { Metal, ZakatInputs } from '../../../domain/zakat/ZakatInputs';
@@ -22,51 +23,51 @@ function formatHolding(metal: Metal, inputs: ZakatInputs, context: SummaryContex
     : weightText;
 }
 
-/** Lists the inputs that were entered. */
+/** Lists the weights, prices and rule. The amounts that were entered are statement rows. */
 function listInputRows(
   inputs: ZakatInputs,
   { thresholds }: ZakatAssessment,
   context: SummaryContext,
 ): ReportRow[] {
-  const { t, formatMath, formatMoney, formatUnroundedMoney } = context;
-  const { prices, currency } = inputs;
-  const priceSymbol = getWeightSymbol(inputs.priceUnit, t);
-  return [
-    ...(['cash', 'tradeGoods', 'receivables', 'debts'] as const)
-      .filter((name) => !new Decimal(inputs[name]).isZero())
-      .map((name) => ({ label: t(`zakat.${name}`), value: formatMoney(inputs[name], currency) })),
-    ...listHeldMetals(inputs).map((metal) => ({
-      label: t(`zakat.metals.${metal}`),
-      value: formatHolding(metal, inputs, context),
-    })),
-    ...thresholds.map(({ metal }) => ({
+  const { t, formatMath, formatUnroundedMoney } = context;
+  const holdingRows = listHeldMetals(inputs).map((metal) => ({
+    label: t(`zakat.metals.${metal}`),
+    value: formatHolding(metal, inputs, context),
+  }));
+  const priceRows = thresholds.map(({ metal, amount }) => {
+    const priceText = formatUnroundedMoney(
+      padAmount(inputs.prices[metal], amount),
+      inputs.currency,
+    );
+    return {
       label: t(`zakat.prices.${metal}`),
-      value: formatMath(`${formatUnroundedMoney(prices[metal], currency)} / ${priceSymbol}`),
-    })),
-    { label: t('zakat.nisabRule'), value: getNisabRuleLabel(inputs.nisabRule, t) },
-  ];
+      value: formatMath(`${priceText} / ${getWeightSymbol(inputs.priceUnit, t)}`),
+    };
+  });
+  const ruleRow = { label: t('zakat.nisabRule'), value: getNisabRuleLabel(inputs.nisabRule, t) };
+  return [...holdingRows, ...priceRows, ruleRow];
 }
 
-function createStatementTable(
+/** Lists each asset that is held, then the totals and the nisab. */
+function listStatementRows(
   { cash, tradeGoods, receivables, debts, currency }: ZakatInputs,
-  { metalValues, totalAssets, netAssets }: ZakatAssessment,
+  { metalValues, totalAssets, netAssets, nisab }: ZakatAssessment,
   { t, formatMoney }: SummaryContext,
-): ReportTable {
-  const items: [label: string, amount: string][] = [
-    [t('zakat.cash'), cash],
-    [t('zakat.metals.gold'), metalValues.gold],
-    [t('zakat.metals.silver'), metalValues.silver],
-    [t('zakat.tradeGoods'), tradeGoods],
-    [t('zakat.receivables'), receivables],
-    [t('zakat.totalAssets'), totalAssets],
-    [t('zakat.debts'), `-${debts}`],
-    [t('zakat.netAssets'), netAssets],
+): ReportRow[] {
+  const assets = [
+    { label: t('zakat.cash'), amount: cash },
+    { label: t('zakat.metals.gold'), amount: metalValues.gold },
+    { label: t('zakat.metals.silver'), amount: metalValues.silver },
+    { label: t('zakat.tradeGoods'), amount: tradeGoods },
+    { label: t('zakat.receivables'), amount: receivables },
   ];
-  return {
-    title: t('zakat.breakdown'),
-    columnTitles: [t('zakat.item'), t('tax.amount')],
-    rows: items.map(([label, amount]) => [label, formatMoney(amount, currency)]),
-  };
+  return [
+    ...assets.filter(({ amount }) => !new Decimal(amount).isZero()),
+    { label: t('zakat.totalAssets'), amount: totalAssets },
+    { label: t('zakat.debts'), amount: `-${debts}` },
+    { label: t('zakat.netAssets'), amount: netAssets },
+    { label: t(`zakat.nisabOf.${nisab.metal}`), amount: nisab.amount },
+  ].map(({ label, amount }) => ({ label, value: formatMoney(amount, currency) }));
 }
 
 export function createZakatReport(
@@ -76,20 +77,17 @@ export function createZakatReport(
 ): Report {
   const { t, formatMoney } = context;
   const { currency } = inputs;
-  const { zakatDue, netAssets, nisab } = assessment;
   return {
     title: t('zakat.statement'),
     inputs: listInputRows(inputs, assessment, context),
     results: [
-      { label: t('zakat.due'), value: formatMoney(zakatDue, currency) },
-      { label: t('zakat.netAssets'), value: formatMoney(netAssets, currency) },
-      { label: t(`zakat.nisabOf.${nisab.metal}`), value: formatMoney(nisab.amount, currency) },
+      { label: t('zakat.due'), value: formatMoney(assessment.zakatDue, currency) },
+      ...listStatementRows(inputs, assessment, context),
       {
         label: getNisabStatusLabel(assessment, t),
         value: getHoldingPeriodNote(assessment, currency, context),
       },
     ],
     steps: listZakatSteps(inputs, assessment, context),
-    table: createStatementTable(inputs, assessment, context),
   };
 }

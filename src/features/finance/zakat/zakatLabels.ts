@@ -5,7 +5,7 @@ import { ZAKAT_PERCENT, type ZakatAssessment } from '../../../domain/zakat/calcu
 import type { WeightUnit, ZakatInputs } from '../../../domain/zakat/ZakatInputs';
 
 export function getWeightSymbol(unit: WeightUnit, t: TFunction): string {
-  return { gram: 'g', tola: t('zakat.units.tola'), troyOunce: 'oz t' }[unit];
+  return { gram: 'g', tola: t('zakat.tolaSymbol'), troyOunce: 'oz t' }[unit];
 }
 
 export function getNisabRuleLabel(nisabRule: ZakatInputs['nisabRule'], t: TFunction): string {

@@ -1,3 +1,4 @@
+export const FRACTION_OPERATIONS = ['add', 'subtract', 'multiply', 'divide', 'simplify'] as const;
 export const FRACTION_OPERATORS = { add: '+', subtract: '−', multiply: '×', divide: '÷' } as const;
 
 export type BinaryOperation = keyof typeof FRACTION_OPERATORS;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
+import { hasInvalidField } from '../../common/number-input/hasInvalidField';
 import { SendToButton } from '../../common/result-actions/SendToButton';
 import type { CalculatorId, EngineeringProblem } from '../../domain/engineering/EngineeringProblem';
 import { formatMeasurement } from '../../domain/engineering/formatMeasurement';
@@ -35,8 +36,8 @@ export function CalculatorForm({ calculatorId, savedProblem }: CalculatorFormPro
 
   const outcome = solveProblem(form.problem);
   // An unreadable optional field must not count as blank, and so as 0.
-  const unreadableField = form.inputFields.find((field) => field.errorMessage !== undefined);
-  const solution = outcome.status === 'ok' && !unreadableField ? outcome.value : undefined;
+  const hasUnreadableField = hasInvalidField(form.inputFields);
+  const solution = outcome.status === 'ok' && !hasUnreadableField ? outcome.value : undefined;
   const result = solution ? createEngineeringResult(solution, context) : null;
   const valueText =
     solution &&
@@ -47,17 +48,10 @@ export function CalculatorForm({ calculatorId, savedProblem }: CalculatorFormPro
         context.numberFormat,
       ),
     );
-
-  function getPrompt() {
-    const cause = unreadableField ?? (outcome.status === 'ok' ? undefined : outcome);
-    if (cause === undefined) {
-      return undefined;
-    }
-    const quantity = t(`engineering.quantities.${cause.quantityId}`);
-    return outcome.status === 'incomplete' && !unreadableField
-      ? t('engineering.missingPrompt', { quantity })
-      : t('engineering.invalidPrompt', { quantity });
-  }
+  const prompt =
+    outcome.status === 'incomplete' && !hasUnreadableField
+      ? t('engineering.prompt', { quantity: t(`engineering.quantities.${outcome.quantityId}`) })
+      : t('money.invalidField');
 
   return (
     <ToolScreen
@@ -87,7 +81,7 @@ export function CalculatorForm({ calculatorId, savedProblem }: CalculatorFormPro
         form={form}
         solution={solution}
         valueText={valueText}
-        prompt={getPrompt()}
+        prompt={solution ? undefined : prompt}
         result={result}
       />
       <InputRows

@@ -12,5 +12,5 @@ export function EngineeringScreen({ route, navigation }: StackScreenProps<'eng'>
   if (calculatorId === undefined) {
     return <CalculatorList onOpen={(id) => navigation.push('eng', { sectionId: id })} />;
   }
-  return <CalculatorForm key={calculatorId} calculatorId={calculatorId} savedProblem={inputs} />;
+  return <CalculatorForm calculatorId={calculatorId} savedProblem={inputs} />;
 }

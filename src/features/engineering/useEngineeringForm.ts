@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { useState } from 'react';
 
-import { useNumberField, type NumberField } from '../../common/number-input/useNumberField';
+import { useNumberFields, type NumberField } from '../../common/number-input/useNumberField';
 import { definePreference, usePreference } from '../../common/settings/usePreference';
 import type { Rearrangement } from '../../domain/engineering/Calculator';
 import type { CalculatorId, EngineeringProblem } from '../../domain/engineering/EngineeringProblem';
@@ -19,6 +19,7 @@ import {
   type RearrangementChoice,
 } from '../../domain/engineering/rearrangementChoices';
 import type { Solution } from '../../domain/engineering/solveProblem';
+import type { NumberRules } from '../../domain/numbers/validateNumberInput';
 import { roundToTenDigits } from '../../domain/units/unitRounding';
 
 const UNITS_PREFERENCE = definePreference<QuantityRecord<QuantityUnitId>>({
@@ -43,16 +44,11 @@ export interface EngineeringForm {
   clearFields: () => void;
 }
 
-function useQuantityField(quantityId: QuantityId, initialValue?: string): QuantityField {
+function getNumberRules(quantityId: QuantityId): NumberRules {
   const { range, isInteger } = getQuantity(quantityId);
-  const rules = {
-    allowsNegative: range === 'signed',
-    maxFractionDigits: isInteger ? 0 : undefined,
-  };
-  return { ...useNumberField(initialValue, rules), quantityId };
+  return { allowsNegative: range === 'signed', maxFractionDigits: isInteger ? 0 : undefined };
 }
 
-/** `calculatorId` decides the number of fields, so it must not change while the caller is mounted. */
 export function useEngineeringForm(
   calculatorId: CalculatorId,
   savedProblem?: EngineeringProblem,
@@ -60,10 +56,11 @@ export function useEngineeringForm(
   const [rearrangement, setRearrangement] = useState(findRearrangement(calculatorId, savedProblem));
   const [rememberedUnitIds, rememberUnitIds] = usePreference(UNITS_PREFERENCE);
   const [unitIds, setUnitIds] = useState({ ...rememberedUnitIds, ...savedProblem?.unitIds });
-  const fields = listInputIds(calculatorId).map((quantityId) =>
-    // eslint-disable-next-line react-hooks/rules-of-hooks -- the list is the same in every render.
-    useQuantityField(quantityId, savedProblem?.values[quantityId]),
-  );
+  const getField = useNumberFields(savedProblem?.values);
+  const fields = listInputIds(calculatorId).map((quantityId) => ({
+    ...getField(quantityId, getNumberRules(quantityId)),
+    quantityId,
+  }));
 
   const { variantId, target, inputIds, outputIds } = rearrangement;
   const inputFields = fields.filter(({ quantityId }) => inputIds.includes(quantityId));

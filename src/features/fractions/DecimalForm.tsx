@@ -21,7 +21,7 @@ export function DecimalForm({ ratio }: { ratio: Ratio }): ReactElement {
       ? leadingText
       : t('fractions.repeating', { decimal: leadingText + period, digits: period });
   return (
-    <View role="math" aria-label={spokenText} style={[styles.decimal, LEFT_TO_RIGHT]}>
+    <View accessible role="math" aria-label={spokenText} style={[styles.decimal, LEFT_TO_RIGHT]}>
       <Text variant="header" style={styles.shrink}>
         {formatMath(leadingText)}
       </Text>

@@ -37,7 +37,7 @@ export function FractionSteps({ steps }: { steps: FractionStep[] }): ReactElemen
       return { label, value };
     }
     const equations = (
-      <View role="math" aria-label={value} style={styles.equations}>
+      <View accessible role="math" aria-label={value} style={styles.equations}>
         {step.equations.map((equation, index) => (
           <StackedEquation key={index} equation={equation} />
         ))}

@@ -33,7 +33,7 @@ test.each([
 ])('shows the result as %s', async (_name, parts, expected) => {
   await enterProblem(parts);
 
-  expect(screen.getByLabelText(expected)).toBeVisible();
+  expect(queryResult(expected)).toBeVisible();
 });
 
 test.each([

@@ -5,33 +5,26 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FractionProblem } from '../../domain/fractions/FractionProblem';
 import { Card } from '../../ui/Card';
 import { FieldMessage } from '../../ui/fields/FieldMessage';
 import { Icon } from '../../ui/Icon';
 import { LEFT_TO_RIGHT } from '../../ui/theme/metrics';
 import { OperandInput } from './OperandInput';
-import type { OperandFields } from './useOperandFields';
+import type { FractionsForm } from './useFractionsForm';
 
 const OPERATION_ICONS = { add: Plus, subtract: Minus, multiply: X, divide: Divide };
 
-interface OperandsCardProps {
-  operation: FractionProblem['operation'];
-  first: OperandFields;
-  second: OperandFields;
-}
-
-export function OperandsCard({ operation, first, second }: OperandsCardProps): ReactElement {
-  const visibleOperands = operation === 'simplify' ? [first] : [first, second];
-  const visibleFields = visibleOperands.flatMap((fields) => Object.values(fields));
+export function OperandsCard({ form }: { form: FractionsForm }): ReactElement {
+  const { operands, visibleFields } = form;
+  const { operation } = form.problem;
   return (
     <Card style={styles.card}>
       <View style={[styles.operands, LEFT_TO_RIGHT]}>
-        <OperandInput operandId="first" fields={first} />
+        <OperandInput operandId="first" fields={operands.first} />
         {operation !== 'simplify' && (
           <>
             <Icon source={OPERATION_ICONS[operation]} color="primary" />
-            <OperandInput operandId="second" fields={second} />
+            <OperandInput operandId="second" fields={operands.second} />
           </>
         )}
       </View>

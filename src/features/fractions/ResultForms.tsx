@@ -57,6 +57,7 @@ export function ResultForms({ ratio }: { ratio: Ratio }): ReactElement {
       {mixedNumber && (
         <SecondaryForm caption={t('fractions.mixedNumber')}>
           <View
+            accessible
             role="math"
             aria-label={formatEquation([mixedNumber], numberFormat)}
             style={styles.mixedNumber}

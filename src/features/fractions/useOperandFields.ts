@@ -1,3 +1,4 @@
+import { hasInvalidField } from '../../common/number-input/hasInvalidField';
 import { useNumberField, type NumberField } from '../../common/number-input/useNumberField';
 import type { FractionParts } from '../../domain/fractions/FractionProblem';
 import { normalizeDigits } from '../../domain/numbers/normalizeDigits';
@@ -21,7 +22,7 @@ function readInteger({ value }: NumberField): string | undefined {
 
 /** Returns no parts while a field is invalid, so that the operand counts as incomplete. */
 export function readParts(fields: OperandFields): FractionParts {
-  if (Object.values(fields).some((field) => field.errorMessage !== undefined)) {
+  if (hasInvalidField(Object.values(fields))) {
     return {};
   }
   const whole = readInteger(fields.whole);

@@ -27,6 +27,7 @@ interface PercentageResultCardProps {
   label: string;
   /** Undefined shows the prompt. */
   valueText: string | undefined;
+  prompt: string;
   answer: FormattedAnswer | null;
   result: ToolResult | null;
 }
@@ -34,6 +35,7 @@ interface PercentageResultCardProps {
 export function PercentageResultCard({
   label,
   valueText,
+  prompt,
   answer,
   result,
 }: PercentageResultCardProps): ReactElement {
@@ -47,7 +49,7 @@ export function PercentageResultCard({
           <Badge text={t(`percentage.terms.${direction}`)} {...DIRECTION_BADGES[direction]} />
         )
       }
-      prompt={valueText === undefined ? t('percentage.prompt') : undefined}
+      prompt={valueText === undefined ? prompt : undefined}
       footer={<ResultActions result={result} />}
     >
       <FittedText>{valueText ?? ' '}</FittedText>

@@ -20,7 +20,7 @@ const MODES = [
     mode: 'What percent',
     texts: { Part: '20', 'Base value': '60' },
     formula: '20 ÷ 60 × 100 ≈ 33.33333333%',
-    historyRow: '33.33333333%, 20 is what percent of 60?',
+    historyRow: '33.33333333%, What percent is 20 of 60?',
   },
   {
     mode: 'Change',

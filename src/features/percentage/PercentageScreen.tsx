@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
+import { hasInvalidField } from '../../common/number-input/hasInvalidField';
 import { CurrencyRow } from '../../common/pickers/CurrencyRow';
 import { SendToButton } from '../../common/result-actions/SendToButton';
 import type { StackScreenProps } from '../../common/routes/routes';
 import { answerQuestion } from '../../domain/percentage/answerQuestion';
-import { PERCENTAGE_MODES } from '../../domain/percentage/PercentageQuestion';
+import { PERCENTAGE_FIELD_IDS, PERCENTAGE_MODES } from '../../domain/percentage/PercentageQuestion';
 import { RowGroup } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { ExpandableSection } from '../../ui/ExpandableSection';
@@ -40,6 +41,8 @@ export function PercentageScreen({ route }: StackScreenProps<'percent'>): ReactE
     fieldId: ERROR_FIELD_IDS[errorCode],
     message: t(`percentage.errors.${errorCode}`),
   };
+  const visibleFields = PERCENTAGE_FIELD_IDS[form.mode].map((fieldId) => form.fields[fieldId]);
+  const hasError = errorCode !== undefined || hasInvalidField(visibleFields);
 
   return (
     <ToolScreen
@@ -70,7 +73,13 @@ export function PercentageScreen({ route }: StackScreenProps<'percent'>): ReactE
           onChange={form.setOperation}
         />
       )}
-      <PercentageResultCard label={label} valueText={valueText} answer={answer} result={result} />
+      <PercentageResultCard
+        label={label}
+        valueText={valueText}
+        prompt={hasError ? t('money.invalidField') : t('percentage.prompt')}
+        answer={answer}
+        result={result}
+      />
       {form.mode === 'discount' && (
         <RowGroup>
           <CurrencyRow

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { getAmountRules } from '../../common/money/moneyFieldRules';
+import { useToolCurrency } from '../../common/money/useToolCurrency';
 import { useNumberField, type NumberField } from '../../common/number-input/useNumberField';
 import type { ToolParams } from '../../common/routes/routes';
-import { useSettings } from '../../common/settings/SettingsContext';
-import { definePreference, usePreference } from '../../common/settings/usePreference';
-import { getMinorUnitDigits } from '../../domain/money/currencies';
 import {
   PERCENTAGE_MODES,
   type PercentageFieldId,
@@ -12,13 +11,6 @@ import {
   type PercentageQuestion,
   type PercentOperation,
 } from '../../domain/percentage/PercentageQuestion';
-import { currencySchema } from '../../domain/schemas';
-
-const CURRENCY_PREFERENCE = definePreference({
-  key: 'percent.currency',
-  schema: currencySchema.or('null'),
-  defaultValue: null,
-});
 
 const SIGNED = { allowsNegative: true };
 
@@ -39,16 +31,15 @@ export function usePercentageForm({
   sectionId,
   receivedValue,
 }: ToolParams<'percent'> = {}): PercentageForm {
-  const { defaultCurrency } = useSettings();
-  const [rememberedCurrency, rememberCurrency] = usePreference(CURRENCY_PREFERENCE);
   const [mode, setMode] = useState(
     inputs?.mode ?? PERCENTAGE_MODES.find((modeId) => modeId === sectionId) ?? 'percentOf',
   );
   const [operation, setOperation] = useState(
     inputs?.mode === 'addSubtract' ? inputs.operation : 'add',
   );
-  const [currency, setCurrency] = useState(
-    inputs?.mode === 'discount' ? inputs.currency : (rememberedCurrency ?? defaultCurrency),
+  const [currency, setCurrency] = useToolCurrency(
+    'percent.currency',
+    inputs?.mode === 'discount' ? inputs.currency : undefined,
   );
   const initialValues: Partial<Record<PercentageFieldId, string>> = inputs ?? {
     base: receivedValue,
@@ -59,7 +50,7 @@ export function usePercentageForm({
     base: useNumberField(initialValues.base, SIGNED),
     part: useNumberField(initialValues.part, SIGNED),
     newValue: useNumberField(initialValues.newValue, SIGNED),
-    price: useNumberField(initialValues.price, { maxFractionDigits: getMinorUnitDigits(currency) }),
+    price: useNumberField(initialValues.price, getAmountRules(currency)),
   };
   return {
     mode,
@@ -68,10 +59,7 @@ export function usePercentageForm({
     fields,
     setMode,
     setOperation,
-    setCurrency(nextCurrency) {
-      setCurrency(nextCurrency);
-      rememberCurrency(nextCurrency);
-    },
+    setCurrency,
     clearFields: () => Object.values(fields).forEach((field) => field.setValue(null)),
   };
 }

@@ -21,7 +21,7 @@ async function startSpeaking(platform = 'android') {
   const synthesizer = createPhoneSpeechSynthesizer();
   await synthesizer.listVoiceLanguages();
   const completion = synthesizer.speakText('um real', 'pt-BR');
-  return { completion, options: speak.mock.lastCall[1] };
+  return { synthesizer, completion, options: speak.mock.lastCall[1] };
 }
 
 beforeEach(() => getAvailableVoicesAsync.mockResolvedValue(VOICES));
@@ -46,6 +46,14 @@ test.each(['onDone', 'onStopped'])('resolves after %s', async (callbackName) => 
   const { completion, options } = await startSpeaking();
 
   options[callbackName]();
+
+  await expect(completion).resolves.toBeUndefined();
+});
+
+test('resolves when stopped without an event from the device', async () => {
+  const { synthesizer, completion } = await startSpeaking();
+
+  await synthesizer.stopSpeaking();
 
   await expect(completion).resolves.toBeUndefined();
 });

@@ -8,6 +8,7 @@ const NETWORK_VOICE_SUFFIX = '-network';
 
 export function createPhoneSpeechSynthesizer(): SpeechSynthesizer {
   let voices: Voice[] = [];
+  let finishUtterance: (() => void) | undefined;
 
   // Android misreads a `language` that has a region, so it needs a voice. On iOS `language` alone
   // selects the user's preferred voice, where the first listed one may be a novelty voice.
@@ -25,6 +26,7 @@ export function createPhoneSpeechSynthesizer(): SpeechSynthesizer {
     },
     speakText: (text, languageTag) =>
       new Promise((resolve, reject) => {
+        finishUtterance = resolve;
         speak(text, {
           language: languageTag,
           voice: findVoiceId(languageTag),
@@ -35,6 +37,10 @@ export function createPhoneSpeechSynthesizer(): SpeechSynthesizer {
           onError: reject,
         });
       }),
-    stopSpeaking: stop,
+    async stopSpeaking() {
+      await stop();
+      // An utterance that is stopped before it starts may report no event.
+      finishUtterance?.();
+    },
   };
 }

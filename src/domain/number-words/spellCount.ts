@@ -8,13 +8,20 @@ export function getNounForm(noun: Noun, category: PluralCategory): string {
   return noun[FORM_INDEXES[category]] ?? noun[1] ?? noun[0];
 }
 
-function spellNumeral(count: bigint, singular: string, grammar: Grammar): string {
+const ruleSetNamesByNoun = new WeakMap<Noun, string>();
+
+function spellNumeral(count: bigint, noun: Noun, grammar: Grammar): string {
   const { genders } = grammar;
   if (genders === undefined) {
     return spellInteger(count, grammar);
   }
-  const ruleSetName = Object.keys(genders).find((name) => genders[name]?.test(singular));
-  return grammar.formatInteger(count, ruleSetName ?? 'masculine');
+  let ruleSetName = ruleSetNamesByNoun.get(noun);
+  if (ruleSetName === undefined) {
+    const singular = getNounForm(noun, 'one');
+    ruleSetName = Object.keys(genders).find((name) => genders[name]?.test(singular)) ?? 'masculine';
+    ruleSetNamesByNoun.set(noun, ruleSetName);
+  }
+  return grammar.formatInteger(count, ruleSetName);
 }
 
 /** Spells `count` followed by `noun`, agreeing in gender and number: "dvě koruny". */
@@ -23,7 +30,7 @@ export function spellCount(count: bigint, noun: Noun, grammar: Grammar): string 
     return grammar.spellCount(count, noun);
   }
   const { selectPlural = selectSingularForOne } = grammar;
-  const numeral = spellNumeral(count, getNounForm(noun, 'one'), grammar);
+  const numeral = spellNumeral(count, noun, grammar);
   const nounForm = getNounForm(noun, selectPlural(count));
   return grammar.joinCount?.(numeral, nounForm, count) ?? `${numeral} ${nounForm}`;
 }

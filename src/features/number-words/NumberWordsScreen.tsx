@@ -33,7 +33,7 @@ export function NumberWordsScreen({ route: { params } }: StackScreenProps<'words
 
   const otherLanguages = pinnedLanguages.filter((pinnedLanguage) => pinnedLanguage !== language);
   const inputs = field.value === null ? null : { value: field.value, language, currency, style };
-  const result = inputs && createWordsResult(inputs, otherLanguages, { ...formatters, t });
+  const result = inputs && createWordsResult(inputs, otherLanguages, formatters, t);
 
   return (
     <ToolScreen

@@ -1,5 +1,10 @@
-import type { SummaryContext } from '../../common/history/ToolHistory';
-import type { NumberWordsInputs } from '../../common/history/tools/numberWordsHistory';
+import type { TFunction } from 'i18next';
+
+import type { Formatters } from '../../common/formatting/createFormatters';
+import {
+  formatInputValue,
+  type NumberWordsInputs,
+} from '../../common/history/tools/numberWordsHistory';
 import type { ToolResult } from '../../common/result-actions/ToolResult';
 import type { WordsLanguage } from '../../domain/languages/Language';
 import { getNativeLanguageName } from '../../domain/languages/languageNames';
@@ -9,9 +14,9 @@ import { spellInputs } from './spellInputs';
 export function createWordsResult(
   inputs: NumberWordsInputs,
   otherLanguages: WordsLanguage[],
-  { t, formatMoney, formatNumber }: SummaryContext,
+  formatters: Formatters,
+  t: TFunction,
 ): ToolResult {
-  const { value, currency } = inputs;
   const words = spellInputs(inputs);
   const createRow = (language: WordsLanguage) => ({
     label: getNativeLanguageName(language),
@@ -22,12 +27,7 @@ export function createWordsResult(
     calculation: { tool: 'words', inputs, result: words },
     createReport: () => ({
       title: t('tools.words'),
-      inputs: [
-        {
-          label: t('numberWords.number'),
-          value: currency === null ? formatNumber(value) : formatMoney(value, currency),
-        },
-      ],
+      inputs: [{ label: t('numberWords.number'), value: formatInputValue(inputs, formatters) }],
       results: [createRow(inputs.language), ...otherLanguages.map(createRow)],
     }),
   };

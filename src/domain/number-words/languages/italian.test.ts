@@ -7,6 +7,7 @@ test.each([
   ['accents a final "tre" after a thousand', '1003', 'milletré'],
   ['does not accent an inner "tre"', '123000', 'centoventitremila'],
   ['keeps "uno" whole before a scale word', '21000', 'ventunomila'],
+  ['keeps "uno" whole before millions', '31000000', 'trentuno milioni'],
 ])('%s', (_name, value, expected) => {
   expect(spellNumber(value, 'it')).toBe(expected);
 });

@@ -77,12 +77,12 @@ export function createRuleFormatter(
 
   function formatInteger(value: bigint, ruleSetName: string): string {
     const { rules, cachedSpellings } = ruleSets.get(ruleSetName) ?? loadRuleSet(ruleSetName);
-    if (value >= CACHED_VALUE_LIMIT) {
-      return applyRule(findRule(rules, value, ruleSetName), value);
+    const cachedSpelling = cachedSpellings.get(value);
+    if (cachedSpelling !== undefined) {
+      return cachedSpelling;
     }
-    let spelling = cachedSpellings.get(value);
-    if (spelling === undefined) {
-      spelling = applyRule(findRule(rules, value, ruleSetName), value);
+    const spelling = applyRule(findRule(rules, value, ruleSetName), value);
+    if (value < CACHED_VALUE_LIMIT) {
       cachedSpellings.set(value, spelling);
     }
     return spelling;

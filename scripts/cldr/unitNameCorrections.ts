@@ -48,7 +48,7 @@ export const UNIT_NAME_CORRECTIONS: Partial<Record<Language, Record<string, stri
   tr: { 'mile-scandinavian': 'İskandinav mili' },
   uk: { tablespoon: 'столові ложки' },
   vi: {
-    'stone': 'stone', 'pascal': 'pascal', 'bushel': 'giạ', 'acre-foot': 'acre-foot',
+    'stone': 'stone', 'pascal': 'pascal', 'bushel': 'bushel', 'acre-foot': 'acre-foot',
     'hertz': 'hertz', 'kilohertz': 'kilôhertz', 'megahertz': 'mêgahertz', 'gigahertz': 'gigahertz',
   },
   'zh-Hans': {

@@ -1,16 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getUnit, type UnitId } from '../../domain/units/units';
 import { RowGroupItem } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
-import { SearchField } from '../../ui/fields/SearchField';
+import { SearchableList } from '../../ui/overlays/SearchableList';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { CARD_GAP, GUTTER } from '../../ui/theme/metrics';
+import { CARD_GAP } from '../../ui/theme/metrics';
 import { useRecentValues } from '../settings/useRecentValues';
 import { UnitOptionRow } from './UnitOptionRow';
 import { useUnitSections, type UnitSection } from './useUnitSections';
@@ -72,26 +69,13 @@ function UnitList({
   };
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        key={query}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={({ unitId }) => unitId}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      query={query}
+      onQueryChange={setQuery}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ unitId }) => unitId}
+    />
   );
 }
 
@@ -105,8 +89,6 @@ export function UnitPicker({ title, ...listProps }: UnitPickerProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-  list: { paddingHorizontal: GUTTER },
   item: { gap: 8 },
   sectionEnd: { paddingBottom: CARD_GAP },
 });

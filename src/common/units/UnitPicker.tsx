@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getUnit, type UnitId } from '../../domain/units/units';
@@ -33,7 +32,6 @@ function UnitList({
   onSelect,
   onClose,
 }: Omit<UnitPickerProps, 'title'>) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [recentUnitIds, addRecentUnitId] = useRecentValues(
     `units.recent.${getUnit(selectedUnitId).category}`,

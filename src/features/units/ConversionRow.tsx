@@ -35,7 +35,7 @@ export function ConversionRow({ unitId, conversion, onPress }: ConversionRowProp
         <View style={styles.values}>
           <View style={[styles.quantity, LEFT_TO_RIGHT]}>
             <Text variant="bodyStrong" color={valueText ? 'text' : 'textMuted'} isTabular>
-              {valueText ?? '–'}
+              {valueText ?? '—'}
             </Text>
             <Text variant="caption" color="textMuted">
               {formatters.formatMath(getUnitSymbol(unitId))}

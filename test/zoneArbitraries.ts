@@ -21,7 +21,7 @@ export const anyZone = fc
   .filter(isZoneSupported);
 
 /** A whole minute from 1973 to 2084. */
-export const anyTimestamp = fc
+const anyTimestamp = fc
   .integer({ min: 2_000_000, max: 60_000_000 })
   .map((minute) => minute * MINUTE_MS);
 

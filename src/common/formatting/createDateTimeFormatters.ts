@@ -8,7 +8,7 @@ import { getWallTime } from '../../domain/zones/resolveWallTime';
 import { formatUtcOffset } from '../../domain/zones/utcOffsets';
 import { toUtcTimestamp, type WallTime } from '../../domain/zones/WallTime';
 import type { ZoneLocation } from '../../domain/zones/ZoneLocation';
-import { normalizeZone } from '../../domain/zones/zoneRules';
+import { isZoneSupported } from '../../domain/zones/zoneRules';
 import type { Formatters } from './createFormatters';
 
 export interface DateTimeFormatters extends Formatters {
@@ -49,9 +49,9 @@ export function createDateTimeFormatters(formatters: Formatters, t: TFunction): 
     t(`dateTime.counts.${unit}`, { count, number: formatNumber(String(count)) });
 
   function formatZonedTime(timestamp: number, location: ZoneLocation) {
-    const zone = normalizeZone(location.zone);
-    const name = formatLocation(zone === location.zone ? location : { zone });
-    return `${formatWallTime(getWallTime(timestamp, zone))} · ${name}`;
+    const shownLocation = isZoneSupported(location.zone) ? location : { zone: 'UTC' };
+    const wallTime = getWallTime(timestamp, shownLocation.zone);
+    return `${formatWallTime(wallTime)} · ${formatLocation(shownLocation)}`;
   }
 
   function formatMinutes(totalMinutes: number) {

@@ -9,6 +9,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Sheet } from '../../ui/overlays/Sheet';
+import { DARK_COLORS, LIGHT_COLORS } from '../../ui/theme/colors';
 import { useTheme } from '../../ui/theme/ThemeContext';
 
 export type PickerField = Pick<DateTimePickerProps, 'mode' | 'label' | 'value' | 'onChange'>;
@@ -23,7 +24,7 @@ export function PickerPrompt({
 }: PickerField & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { presentation, Picker } = useServices().dateTimePicker;
-  const { colors, isDark } = useTheme();
+  const { isDark } = useTheme();
   const { uiLanguage } = useSettings();
   const { uses24HourClock } = useDeviceLocale();
   const [draftValue, setDraftValue] = useState(value);
@@ -41,7 +42,8 @@ export function PickerPrompt({
       language={uiLanguage}
       uses24HourClock={uses24HourClock}
       isDark={isDark}
-      accentColor={colors.blue}
+      // The caller may be on a result card, whose palette does not suit a sheet.
+      accentColor={(isDark ? DARK_COLORS : LIGHT_COLORS).primary}
       onChange={presentation === 'dialog' ? confirmValue : setDraftValue}
       onDismiss={onClose}
     />

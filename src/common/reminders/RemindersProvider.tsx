@@ -7,7 +7,7 @@ import { useReconciliation, type Reconciliation } from './useReconciliation';
 
 const RemindersContext = createContext<Reconciliation | null>(null);
 
-/** Keeps notifications in step with the stored reminders, and opens Schedule when one is tapped. */
+/** Reconciles notifications with the stored reminders, and opens Schedule when one is tapped. */
 export function RemindersProvider({ children }: PropsWithChildren): ReactElement {
   const { notificationScheduler } = useServices();
   const openTool = useOpenTool();

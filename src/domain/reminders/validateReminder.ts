@@ -2,7 +2,7 @@ import type { ReminderContent } from './Reminder';
 
 export const MAX_TITLE_LENGTH = 200;
 
-export interface ReminderValidation {
+interface ReminderValidation {
   /** Null unless every field is valid. */
   content: ReminderContent | null;
   titleErrorCode: 'emptyTitle' | 'titleTooLong' | undefined;

@@ -5,7 +5,7 @@ import { getOffsetMs } from './zoneRules';
 
 export const DAY_PERIODS = ['working', 'waking', 'night'] as const;
 
-export type DayPeriod = (typeof DAY_PERIODS)[number];
+type DayPeriod = (typeof DAY_PERIODS)[number];
 
 const WORKING_HOURS = { start: 9, end: 17 };
 const WAKING_HOURS = { start: 7, end: 22 };

@@ -69,6 +69,8 @@ export function BetweenSection({ tabs, form }: DifferenceSectionProps): ReactEle
       resultCard={resultCard}
       resultSummary={{ label: resultLabel, value: result?.copyText }}
     >
+      <ClockChangeNotice wallTime={start} zone={location.zone} onChange={setStart} />
+      <ClockChangeNotice wallTime={end} zone={location.zone} onChange={setEnd} />
       <RowGroup>
         <PickerRow label={t('dateDifference.start')}>
           <WallTimeChips
@@ -91,8 +93,6 @@ export function BetweenSection({ tabs, form }: DifferenceSectionProps): ReactEle
           onChange={(nextLocation) => form.updateChoices({ location: nextLocation })}
         />
       </RowGroup>
-      <ClockChangeNotice wallTime={start} zone={location.zone} onChange={setStart} />
-      <ClockChangeNotice wallTime={end} zone={location.zone} onChange={setEnd} />
       <SectionHeader title={t('dateDifference.units.businessDays')} />
       <BusinessDayOptions form={form}>
         <SwitchRow

@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
 import { useRecentValues } from '../../../common/settings/useRecentValues';
@@ -16,11 +14,11 @@ import {
 } from '../../../domain/zones/ZoneLocation';
 import { getOffsetMs, isZoneSupported } from '../../../domain/zones/zoneRules';
 import { RowGroupItem } from '../../../ui/Card';
-import { EmptyState } from '../../../ui/EmptyState';
-import { SearchField } from '../../../ui/fields/SearchField';
 import { OptionRow } from '../../../ui/overlays/OptionRow';
+import { SearchableList } from '../../../ui/overlays/SearchableList';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { CARD_GAP, GUTTER } from '../../../ui/theme/metrics';
+import { Text } from '../../../ui/Text';
+import { CARD_GAP } from '../../../ui/theme/metrics';
 import { useCurrentMinute } from '../useCurrentMinute';
 import { useDeviceZone } from '../useDeviceZone';
 
@@ -42,7 +40,8 @@ function LocationOption({ location, now, ...rowProps }: LocationOptionProps) {
   const { language, formatLocation, formatOffset } = useDateTimeFormatters();
   const { zone, city } = location;
   const countryName = getCountryName(zone, language);
-  const zoneName = city && t('dateTime.cityTime', { city: formatLocation({ zone }) });
+  const zoneCity = formatLocation({ zone });
+  const zoneName = city && zoneCity !== countryName && t('dateTime.cityTime', { city: zoneCity });
   const caption =
     countryName &&
     [countryName, zoneName, formatOffset(getOffsetMs(now, zone))].filter(Boolean).join(' · ');
@@ -76,16 +75,12 @@ function LocationList({ selectedLocations, onSelect, onClose }: LocationListProp
 
   return (
     <>
-      <View style={styles.inset}>
-        <SearchField
-          label={t('common.search')}
-          placeholder={t('dateTime.zoneSearch')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <FlashList
-        key={query}
+      <Text variant="caption" color="textMuted" style={styles.hint}>
+        {t('dateTime.zoneSearch')}
+      </Text>
+      <SearchableList
+        query={query}
+        onQueryChange={setQuery}
         data={locations}
         keyExtractor={getLocationKey}
         renderItem={({ item, index }) => (
@@ -98,15 +93,6 @@ function LocationList({ selectedLocations, onSelect, onClose }: LocationListProp
             />
           </RowGroupItem>
         )}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.inset}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('common.noMatches')}
-            message={t('dateTime.zoneSearchHint')}
-          />
-        }
       />
     </>
   );
@@ -125,5 +111,5 @@ export function LocationPicker({
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
+  hint: { marginTop: -8, paddingHorizontal: 20, paddingBottom: CARD_GAP },
 });

@@ -24,7 +24,7 @@ export function NextReminderCard({
   return (
     <ResultCard label={t('reminders.next')}>
       <View>
-        <FittedText>{t('reminders.countdown', { duration })}</FittedText>
+        <FittedText>{duration}</FittedText>
         <Text color="accent">{reminder.title}</Text>
       </View>
     </ResultCard>

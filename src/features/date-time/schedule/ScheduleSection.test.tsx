@@ -44,7 +44,7 @@ test('shows the local time of a reminder in another zone', async () => {
 test('counts down to the next reminder', async () => {
   await createReminder('Call', '12:00');
 
-  expect(screen.getByText('In 2 h 19 min')).toBeVisible();
+  expect(screen.getByText('2 h 19 min')).toBeVisible();
 });
 
 test.each([

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDatabaseWrite } from '../../../common/database/useDatabaseWrite';
 import { useReminderNotifications } from '../../../common/reminders/RemindersProvider';
 import {
@@ -9,7 +7,7 @@ import {
 } from '../../../database/reminders/reminderOperations';
 import type { Reminder, ReminderContent } from '../../../domain/reminders/Reminder';
 import { useServices } from '../../../services/ServicesContext';
-import { useToast } from '../../../ui/overlays/ToastContext';
+import { useDeletionToast } from '../../../ui/overlays/useDeletionToast';
 
 interface ReminderWrites {
   /** Adds a reminder, or updates the one with this `id`. Resolves to whether it was stored. */
@@ -19,11 +17,10 @@ interface ReminderWrites {
 
 /** `RemindersProvider` updates the notifications after each of these writes. */
 export function useReminderWrites(): ReminderWrites {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const { requestPermission } = useReminderNotifications();
   const runWrite = useDatabaseWrite();
-  const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
 
   return {
     async saveReminder(content, id) {
@@ -41,11 +38,7 @@ export function useReminderWrites(): ReminderWrites {
     async deleteWithUndo(reminder) {
       const { status } = await runWrite((database) => deleteReminder(database, reminder.id));
       if (status === 'ok') {
-        const restoreReminder = () => runWrite((database) => addReminder(database, reminder));
-        showToast({
-          message: t('common.deleted'),
-          action: { label: t('common.undo'), onPress: restoreReminder },
-        });
+        showDeletionToast(() => runWrite((database) => addReminder(database, reminder)));
       }
     },
   };

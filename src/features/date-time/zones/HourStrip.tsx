@@ -56,7 +56,7 @@ export function HourStripLegend(): ReactElement {
 /** The same in both themes. */
 const periodStyles = StyleSheet.create({
   working: { backgroundColor: '#43B783' },
-  waking: { backgroundColor: '#FFD98F' },
+  waking: { backgroundColor: DARK_COLORS.accent, opacity: 0.55 },
   night: { backgroundColor: DARK_COLORS.textMuted, opacity: 0.32 },
 });
 

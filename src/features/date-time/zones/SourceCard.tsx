@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { KEY_GAP, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
 import { ResultThemeProvider, useTheme } from '../../../ui/theme/ThemeContext';
+import { Touchable } from '../../../ui/Touchable';
 import { LocationPicker } from '../fields/LocationPicker';
 import { PickerButton } from '../fields/PickerButton';
 import { TimeSlider } from './TimeSlider';
@@ -36,7 +37,7 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
             value={wallTime.date}
             valueText={dateText}
             onChange={(date) => form.setWallTime({ date, time: wallTime.time })}
-            style={styles.date}
+            style={[styles.textButton, styles.date]}
           >
             <Text variant="caption" color="textMuted" style={styles.dateText}>
               {dateText}
@@ -44,12 +45,16 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
             <Icon source={ChevronDown} color="textMuted" size={14} />
           </PickerButton>
           {!form.isFollowingClock && (
-            <Chip
-              size="small"
-              text={t('zones.now')}
-              endIcon={RotateCcw}
+            <Touchable
+              label={t('zones.now')}
               onPress={() => form.setWallTime(null)}
-            />
+              style={styles.textButton}
+            >
+              <Icon source={RotateCcw} color="accent" size={14} />
+              <Text variant="captionStrong" color="accent">
+                {t('zones.now')}
+              </Text>
+            </Touchable>
           )}
         </View>
         <View style={[styles.line, styles.timeLine]}>
@@ -89,7 +94,14 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingVertical: 6, borderRadius: RADII.result },
   line: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
-  date: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  textButton: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  date: { flex: 1 },
   dateText: { flexShrink: 1 },
   timeLine: { marginTop: -6 },
   time: { flex: 1, minHeight: 50, justifyContent: 'center' },

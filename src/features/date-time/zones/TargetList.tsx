@@ -7,7 +7,7 @@ import { listHourTimestamps } from '../../../domain/zones/dayPeriods';
 import { getLocationKey, type ZoneLocation } from '../../../domain/zones/ZoneLocation';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
-import { useToast } from '../../../ui/overlays/ToastContext';
+import { useDeletionToast } from '../../../ui/overlays/useDeletionToast';
 import { KEY_GAP } from '../../../ui/theme/metrics';
 import { HourStripLegend } from './HourStrip';
 import { TargetListSheet } from './TargetListSheet';
@@ -16,7 +16,7 @@ import type { ZonesForm } from './useZonesForm';
 
 export function TargetList({ form }: { form: ZonesForm }): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
   const [isEditing, setIsEditing] = useState(false);
   const { source, wallTime, targets } = form.inputs;
   const hourTimestamps = useMemo(
@@ -28,10 +28,7 @@ export function TargetList({ form }: { form: ZonesForm }): ReactElement {
     const index = targets.indexOf(target);
     form.setTargets(targets.filter((otherTarget) => otherTarget !== target));
     setIsEditing(isEditing && targets.length > 1);
-    showToast({
-      message: t('common.deleted'),
-      action: { label: t('common.undo'), onPress: () => form.insertTarget(target, index) },
-    });
+    showDeletionToast(() => form.insertTarget(target, index));
   }
 
   if (targets.length === 0) {

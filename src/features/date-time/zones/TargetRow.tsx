@@ -17,7 +17,7 @@ import { describeConversion } from './describeConversion';
 import { HourStrip } from './HourStrip';
 import type { ZonesForm } from './useZonesForm';
 
-const NO_VALUE = '–';
+const NO_TIME = '--:--';
 
 interface TargetRowProps {
   target: ZoneLocation;
@@ -39,8 +39,8 @@ export function TargetRow({
   const conversion =
     timestamp === null ? null : convertTime(timestamp, inputs.source.zone, target.zone);
   const name = formatters.formatLocation(target);
-  const timeText = conversion ? formatters.formatClockTime(conversion.wallTime) : NO_VALUE;
-  const description = conversion ? describeConversion(conversion, formatters, t) : NO_VALUE;
+  const timeText = conversion ? formatters.formatClockTime(conversion.wallTime) : NO_TIME;
+  const description = conversion ? describeConversion(conversion, formatters, t) : ' ';
   const periodName =
     timestamp === null ? undefined : t(`zones.periods.${getDayPeriod(timestamp, target.zone)}`);
 
@@ -64,7 +64,12 @@ export function TargetRow({
                   {description}
                 </Text>
               </View>
-              <Text variant="title" isTabular style={styles.time}>
+              <Text
+                variant="title"
+                color={conversion ? 'text' : 'textMuted'}
+                isTabular
+                style={styles.time}
+              >
                 {timeText}
               </Text>
             </View>

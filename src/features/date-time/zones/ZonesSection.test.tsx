@@ -41,6 +41,17 @@ test('follows the 12-hour setting of the device', async () => {
   expect(queryRow('London')).toHaveAccessibleName(/2:41\sPM/);
 });
 
+test('takes the time from a dialog picker without a Done button', async () => {
+  const services = createFakeServices();
+  services.dateTimePicker = { ...services.dateTimePicker, presentation: 'dialog' };
+  await openDateTime('Zones', services);
+
+  await pressButton('Time');
+  await enterText('Time', '06:00');
+
+  expect(queryRow('London')).toHaveAccessibleName(/11:00/);
+});
+
 test('advances with the clock', async () => {
   await advanceMinutes(await openDateTime('Zones'), 1);
 

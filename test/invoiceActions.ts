@@ -2,7 +2,7 @@ import { renderApp } from './renderApp';
 import { enterText, flushPendingWork, pressButton, pressTab } from './userActions';
 
 /** Resolves to the result of a database operation, which needs the fake timers to advance. */
-export async function finishOperation(operation) {
+async function finishOperation(operation) {
   let isSettled = false;
   const result = operation.finally(() => {
     isSettled = true;

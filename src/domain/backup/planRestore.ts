@@ -5,7 +5,7 @@ import { mergeInvoices, type InvoiceIdentity, type InvoiceMerge } from './mergeI
 import { mergeSettings, type SettingsMerge } from './mergeSettings';
 
 /** What the phone holds now. */
-export interface CurrentRecords extends Omit<Backup, 'invoices'> {
+interface CurrentRecords extends Omit<Backup, 'invoices'> {
   invoices: InvoiceIdentity[];
 }
 

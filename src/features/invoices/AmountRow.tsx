@@ -5,10 +5,14 @@ import { RowContainer } from '../../ui/RowContainer';
 import { rowStyles } from '../../ui/rowStyles';
 import { Text } from '../../ui/Text';
 import { CARD_GAP } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/ThemeContext';
 import type { TouchableProps } from '../../ui/Touchable';
 
 /** A longer amount takes a line of its own below the title. */
 const MAX_INLINE_AMOUNT_LENGTH = 15;
+
+/** Without it, a subtitle that starts with an invoice number is laid out from left to right. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 interface AmountRowProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
   title: string;
@@ -28,16 +32,17 @@ export function AmountRow({
   ...touchableProps
 }: AmountRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const { isRightToLeft } = useTheme();
   const isStacked = amountText.length * fontScale > MAX_INLINE_AMOUNT_LENGTH;
   const label = [title, subtitle, amountText].join(', ');
   return (
     <RowContainer label={label} style={styles.row} {...touchableProps}>
       {leading}
-      <View style={[rowStyles.fill, !isStacked && styles.inline]}>
+      <View style={[rowStyles.fill, isStacked ? styles.stacked : styles.inline]}>
         <View style={!isStacked && rowStyles.fill}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {subtitle}
+            {isRightToLeft ? RIGHT_TO_LEFT_MARK + subtitle : subtitle}
           </Text>
         </View>
         <View style={styles.amount}>
@@ -53,6 +58,7 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
+  stacked: { gap: 6 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   amount: { alignItems: 'flex-end', gap: 2 },
 });

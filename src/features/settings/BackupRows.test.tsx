@@ -83,7 +83,7 @@ describe('after a restore', () => {
 
     await pressButton('Restore backup');
 
-    expect(screen.getByText(/already in use on this phone: INV-2027-0002/)).toBeOnTheScreen();
+    expect(screen.getByText(/already in use on this phone: • INV-2027-0002/)).toBeOnTheScreen();
   });
 });
 

@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 
 test('raises the next number', async () => {
-  await enterText('Next invoice number', '350');
+  await enterText('Number', '350');
 
   await pressButton('Save');
 
@@ -20,7 +20,7 @@ test('raises the next number', async () => {
 });
 
 test('refuses a lower number', async () => {
-  await enterText('Next invoice number', '19');
+  await enterText('Number', '19');
 
   expect(screen.getByText('Enter a number from 20 to 999,999,999')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

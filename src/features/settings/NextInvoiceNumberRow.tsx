@@ -41,7 +41,7 @@ function NextNumberForm({ onDone }: { onDone: () => void }) {
     <>
       <RowGroup>
         <NumberFieldRow
-          label={t('invoices.nextNumber')}
+          label={t('invoices.number')}
           field={field}
           autoFocus
           selectTextOnFocus

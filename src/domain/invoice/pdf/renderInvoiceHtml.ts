@@ -9,7 +9,7 @@ import { renderInvoiceStyles } from './renderInvoiceStyles';
 import { renderLineTable, renderTotalsTable } from './renderInvoiceTables';
 
 /** An issued invoice, or a draft with a snapshot made for this print. */
-export interface PrintableInvoice extends InvoiceContent {
+interface PrintableInvoice extends InvoiceContent {
   number: string | null;
   snapshot: InvoiceSnapshot;
 }

@@ -27,13 +27,17 @@ function listAdditions(plan: RestorePlan, t: TFunction): string[] {
   ].filter((addition) => addition !== false);
 }
 
+function formatList(heading: string, items: string[]): string {
+  return [heading, ...items].join('\n•  ');
+}
+
 /** Says what a restore would add and leave out, and asks for confirmation if it adds anything. */
 export function RestoreDialog({ plan, onConfirm, onClose }: RestoreDialogProps): ReactElement {
   const { t } = useTranslation();
   const additions = listAdditions(plan, t);
   const conflicts =
     plan.conflictingNumbers.length > 0
-      ? t('backup.conflicts', { numbers: plan.conflictingNumbers.join(', ') })
+      ? formatList(t('backup.conflicts'), plan.conflictingNumbers)
       : null;
 
   if (additions.length === 0) {
@@ -45,11 +49,11 @@ export function RestoreDialog({ plan, onConfirm, onClose }: RestoreDialogProps):
       />
     );
   }
-  const additionList = additions.map((addition) => `•  ${addition}`).join('\n');
+  const additionList = formatList(t('backup.restoreIntro'), additions);
   return (
     <Dialog
       title={t('backup.restoreTitle')}
-      message={[t('backup.restoreIntro'), additionList, conflicts].filter(Boolean).join('\n\n')}
+      message={[additionList, conflicts].filter(Boolean).join('\n\n')}
       confirmation={{ label: t('backup.restoreAction'), onPress: onConfirm }}
       onClose={onClose}
     />

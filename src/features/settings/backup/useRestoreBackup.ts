@@ -7,7 +7,7 @@ import { useDeviceLocale } from '../../../common/settings/DeviceLocaleContext';
 import { PreferenceStoreContext } from '../../../common/settings/PreferenceStore';
 import { previewRestore, restoreBackup } from '../../../database/backup/restoreOperations';
 import { MAX_BACKUP_BYTES, type Backup } from '../../../domain/backup/Backup';
-import { parseBackup, type BackupErrorCode } from '../../../domain/backup/parseBackup';
+import type { BackupErrorCode, parseBackup } from '../../../domain/backup/parseBackup';
 import type { RestorePlan } from '../../../domain/backup/planRestore';
 import { createDefaultSettings } from '../../../domain/settings/createDefaultSettings';
 import { useServices } from '../../../services/ServicesContext';
@@ -26,6 +26,11 @@ interface RestoreFlow {
   closeDialog: () => void;
 }
 
+/** Compiling the backup's schemas takes longer than a frame, so it waits for the first restore. */
+function loadBackupParser(): typeof parseBackup {
+  return require('../../../domain/backup/parseBackup').parseBackup;
+}
+
 export function useRestoreBackup(): RestoreFlow {
   const { t } = useTranslation();
   const database = useDatabase();
@@ -41,7 +46,8 @@ export function useRestoreBackup(): RestoreFlow {
     if (file.status === 'error') {
       return file.code === 'cancelled' ? { status: 'idle' } : { status: 'error', code: file.code };
     }
-    const backup = parseBackup(file.value);
+    const parseText = loadBackupParser();
+    const backup = parseText(file.value);
     if (backup.status === 'error') {
       return backup;
     }

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabaseWrite } from '../../common/database/useDatabaseWrite';
 import { useStackNavigation } from '../../common/routes/routes';
-import { useDeviceLocale } from '../../common/settings/DeviceLocaleContext';
+import { useLocalTime } from '../../common/settings/useLocalTime';
 import { addLineToDraft } from '../../database/invoices/draftLineOperations';
 import { MAX_LINE_COUNT } from '../../domain/invoice/Invoice';
-import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlays/ToastContext';
 
 /** All that an invoice receives of a pricing. It holds no cost. */
@@ -24,8 +23,7 @@ type AddInvoiceLine = (description: string, invoiceId: string | null) => Promise
  */
 export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvoiceLine {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const { timeZone } = useDeviceLocale();
+  const getLocalTime = useLocalTime();
   const navigation = useStackNavigation();
   const runWrite = useDatabaseWrite();
   const showToast = useToast();
@@ -33,13 +31,7 @@ export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvo
   return async (description, invoiceId) => {
     const line = { ...amounts, description };
     const write = await runWrite((database) =>
-      addLineToDraft(database, {
-        invoiceId,
-        currency,
-        line,
-        timestamp: clock.getTimestamp(),
-        timeZone,
-      }),
+      addLineToDraft(database, { invoiceId, currency, line, ...getLocalTime() }),
     );
     if (write.status === 'error') {
       return false;

@@ -10,7 +10,8 @@ const FILL_OPACITY = 0.14;
 
 interface Series {
   label: string;
-  color: string;
+  lineColor: string;
+  fillColor: string;
   points: ChartPoint[];
 }
 
@@ -37,20 +38,20 @@ export function AreaPlot({
           const y = scaleY(index / (gridLineCount - 1));
           return <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />;
         })}
-        {series.map(({ label, color, points }) => (
+        {series.map(({ label, fillColor, points }) => (
           <Polygon
             key={label}
             points={formatPoints([{ x: 0, y: 0 }, ...points, { x: 1, y: 0 }])}
-            fill={color}
+            fill={fillColor}
             fillOpacity={FILL_OPACITY}
           />
         ))}
-        {series.map(({ label, color, points }) => (
+        {series.map(({ label, lineColor, points }) => (
           <Polyline
             key={label}
             points={formatPoints(points)}
             fill="none"
-            stroke={color}
+            stroke={lineColor}
             strokeWidth={STROKE_WIDTH}
             strokeLinecap="round"
             strokeLinejoin="round"

@@ -39,8 +39,18 @@ export function LoanChart({
   const { formatMoney, formatNumber } = useFormatters();
   const { ticks, balancePoints, chargePoints } = createChartData(plan);
   const series = [
-    { label: t('loan.balance'), color: colors.primary, points: balancePoints },
-    { label: t(`loan.${inputs.mode}.chargePaid`), color: colors.orange, points: chargePoints },
+    {
+      label: t('loan.balance'),
+      lineColor: colors.primary,
+      fillColor: colors.primary,
+      points: balancePoints,
+    },
+    {
+      label: t(`loan.${inputs.mode}.chargePaid`),
+      lineColor: colors.orange,
+      fillColor: colors.accent,
+      points: chargePoints,
+    },
   ];
   return (
     <Card
@@ -50,9 +60,9 @@ export function LoanChart({
       style={styles.card}
     >
       <View style={styles.legend}>
-        {series.map(({ label, color }) => (
+        {series.map(({ label, lineColor }) => (
           <View key={label} style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <View style={[styles.swatch, { backgroundColor: lineColor }]} />
             <Text variant="captionStrong" style={styles.legendLabel}>
               {label}
             </Text>

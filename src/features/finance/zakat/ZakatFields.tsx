@@ -87,6 +87,7 @@ export function ZakatFields(props: ZakatFieldsProps): ReactElement {
           field={goldKarats}
           suffix={t('zakat.karats')}
           placeholder={PURE_KARATS}
+          hint={inputs.goldKarats === PURE_KARATS ? undefined : t('zakat.purityHint')}
           errorMessage={
             props.errorCode === 'karatsOutOfRange' ? t('zakat.errors.karatsOutOfRange') : undefined
           }

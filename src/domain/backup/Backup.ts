@@ -21,8 +21,10 @@ export interface Backup {
 }
 
 /** Preferences with these key prefixes hold the state of one installation, not a user's choice. */
+const INSTALLATION_KEY_PREFIXES = ['app.', 'featureFlags.', 'date.hasOpenedExactAlarmSettings'];
+
 export function isPortablePreference({ key }: { key: string }): boolean {
-  return !key.startsWith('app.') && !key.startsWith('featureFlags.');
+  return !INSTALLATION_KEY_PREFIXES.some((prefix) => key.startsWith(prefix));
 }
 
 export function serializeBackup(backup: Backup): string {

@@ -45,7 +45,7 @@ const DERIVED_UNITS = {
   item: { kind: 'count', symbol: '' },
 } satisfies Record<string, DerivedUnit>;
 
-export type DerivedUnitId = keyof typeof DERIVED_UNITS;
+type DerivedUnitId = keyof typeof DERIVED_UNITS;
 export type QuantityUnitId = UnitId | DerivedUnitId;
 
 const DERIVED_UNIT_IDS = Object.keys(DERIVED_UNITS) as DerivedUnitId[];

@@ -7,7 +7,7 @@ import { getChosenUnitId, getQuantity, type QuantityId, type QuantityRecord } fr
 import { convertFromSi, convertToSi } from './quantityUnits';
 import { findRearrangement } from './rearrangementChoices';
 
-/** Roots are several times faster than at the default precision. */
+/** Fewer digits than `Decimal` has, because every keystroke may take a root. */
 const WorkingDecimal = Decimal.clone({ precision: 45 });
 
 /** Drops the error of a factor such as 5/9, so that an exact result rounds as an exact one. */
@@ -20,7 +20,7 @@ export interface Solution {
   values: Record<QuantityId, Decimal>;
 }
 
-export type EngineeringResult =
+type EngineeringResult =
   | { status: 'ok'; value: Solution }
   | { status: 'incomplete'; quantityId: QuantityId }
   | ({ status: 'error' } & QuantityError);

@@ -2,7 +2,7 @@ import { Decimal } from '../numbers/Decimal';
 
 const FRACTION_DIGITS = 2;
 
-export interface PlannedTimeParts {
+interface PlannedTimeParts {
   productive: string;
   qualityLoss: string;
   performanceLoss: string;

@@ -8,7 +8,7 @@ export interface OperandError {
   part: keyof FractionParts;
 }
 
-export type OperandResult =
+type OperandResult =
   | { status: 'ok'; value: Operand }
   | { status: 'incomplete' }
   | ({ status: 'error' } & OperandError);

@@ -12,7 +12,7 @@ import {
 import { toMixedNumber, type Ratio } from './Ratio';
 import { readOperand, type Operand, type OperandError } from './readOperand';
 
-export type FractionResult =
+type FractionResult =
   | { status: 'ok'; value: Derivation }
   | { status: 'incomplete' }
   | ({ status: 'error'; operandId: OperandId } & OperandError);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { ResultActions } from '../../common/result-actions/ResultActions';
@@ -11,6 +11,7 @@ import { roundToSixDigits, roundToTenDigits } from '../../domain/units/unitRound
 import { FittedText } from '../../ui/FittedText';
 import { ResultCard } from '../../ui/result/ResultCard';
 import { Text } from '../../ui/Text';
+import { TYPOGRAPHY } from '../../ui/theme/typography';
 import { formatQuantityLabel } from './formatQuantityLabel';
 import { LossBar } from './LossBar';
 import { OutputRow } from './OutputRow';
@@ -53,7 +54,7 @@ export function EngineeringResultCard({
       footer={<ResultActions result={result} />}
     >
       <View>
-        <FittedText>{valueText ?? ' '}</FittedText>
+        <FittedText style={styles.value}>{valueText ?? ' '}</FittedText>
         <Text variant="caption" color="textMuted">
           {hasMoreDigits ? context.formatNumber(roundToTenDigits(target)) : ' '}
         </Text>
@@ -65,3 +66,8 @@ export function EngineeringResultCard({
     </ResultCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The fields below stay still when a long value shrinks.
+  value: { minHeight: TYPOGRAPHY.result.lineHeight },
+});

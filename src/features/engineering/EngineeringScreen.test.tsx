@@ -5,12 +5,8 @@ import { enterText, pickOption, pressButton, selectOption } from '../../../test/
 
 const CALCULATORS = [
   ['Ohm’s law and power', { 'Current (I)': '2.5', 'Resistance (R)': '4.8' }, '12 V'],
-  [
-    'Beam bending stress',
-    { 'Bending moment (M)': '5', 'Width (b)': '50', 'Height (h)': '100' },
-    '60 MPa',
-  ],
-  ['Pressure, force and area', { 'Force (F)': '5000', 'Area (A)': '0.02' }, '250 kPa'],
+  ['Beam bending stress', { 'Moment (M)': '5', 'Width (b)': '50', 'Height (h)': '100' }, '60 MPa'],
+  ['Pressure, force, area', { 'Force (F)': '5000', 'Area (A)': '0.02' }, '250 kPa'],
   ['Flow rate', { 'Inner diameter (d)': '100', 'Velocity (v)': '2' }, '15.708 L/s'],
   ['Torque and power', { 'Torque (T)': '100', 'Rotational speed (n)': '3000' }, '31.4159 kW'],
   [
@@ -67,7 +63,7 @@ test('history restores the section and the target', async () => {
   await pressButton('Beam bending stress');
   await chooseOption('Cross-section', 'Round bar');
   await selectOption('Diameter');
-  await enterTexts({ 'Bending stress (σ)': '120', 'Bending moment (M)': '0.5' });
+  await enterTexts({ 'Stress (σ)': '120', 'Moment (M)': '0.5' });
   await pressButton('Save');
 
   await reopenFromHistory('d = 34.8815912 mm, Beam bending stress · σ = 120 MPa · M = 0.5 kN·m');
@@ -86,12 +82,12 @@ test('history restores the saved units, not the latest ones', async () => {
 });
 
 test('remembers a chosen unit', async () => {
-  await pressButton('Pressure, force and area');
+  await pressButton('Pressure, force, area');
   await pickOption('Area, Square meters', 'Square inches');
 
   await restartApp(services);
   await pressButton('Engineering');
-  await pressButton('Pressure, force and area');
+  await pressButton('Pressure, force, area');
 
   expect(screen.getByRole('button', { name: 'Area, Square inches' })).toBeVisible();
 });
@@ -122,6 +118,14 @@ test('fills the formula with the values and their units', async () => {
   await fillCalculator('Beam bending stress');
 
   expect(screen.getByText('50 mm × (100 mm)³ ÷ 12 ≈ 416.6666667 cm⁴')).toBeVisible();
+});
+
+test('fills the formula with revolutions when the speed is in radians', async () => {
+  await fillCalculator('Torque and power');
+
+  await pickOption('Rotational speed, Revolutions per minute', 'Radians per second');
+
+  expect(screen.getByText('2π × 28,647.88976 rpm × 100 N·m = 300 kW')).toBeVisible();
 });
 
 test('copies ten digits', async () => {
@@ -157,7 +161,7 @@ test('OEE shows each loss', async () => {
 
 test('explains an impossible input at its field', async () => {
   await pressButton('OEE');
-  await chooseOption('Calculate from', 'Shift data');
+  await chooseOption('Given', 'Shift data');
 
   await enterTexts({ 'Total count (N)': '10', 'Good count (G)': '11' });
 

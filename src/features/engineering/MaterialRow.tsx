@@ -49,7 +49,7 @@ export function MaterialRow({
   return (
     <ChoiceRow
       label={t('engineering.material')}
-      options={[...presetOptions, { value: 'custom', label: t('engineering.materials.custom') }]}
+      options={[{ value: 'custom', label: t('engineering.materials.custom') }, ...presetOptions]}
       value={materialId ?? 'custom'}
       onChange={selectMaterial}
     />

@@ -3,11 +3,14 @@ import type { ToolResult } from '../../common/result-actions/ToolResult';
 import { fillFormula, formatFormula } from '../../domain/engineering/formatFormula';
 import { formatMeasurement } from '../../domain/engineering/formatMeasurement';
 import { getChosenUnitId, type QuantityId } from '../../domain/engineering/quantities';
+import { convertFromSi, convertToSi } from '../../domain/engineering/quantityUnits';
 import { getVariantKind } from '../../domain/engineering/rearrangementChoices';
 import type { Solution } from '../../domain/engineering/solveProblem';
 import type { Report, ReportRow } from '../../domain/report/Report';
 import { roundToTenDigits } from '../../domain/units/unitRounding';
 import { formatQuantityLabel } from './formatQuantityLabel';
+
+const RPM_UNIT_ID = 'revolution-per-minute';
 
 /** Formats an input as it was typed, and an output to ten digits. */
 function formatValue(
@@ -20,7 +23,16 @@ function formatValue(
 }
 
 export function listSteps(solution: Solution, context: SummaryContext): ReportRow[] {
-  const formatOperand = (quantityId: QuantityId) => formatValue(solution, quantityId, context);
+  function formatOperand(quantityId: QuantityId): string {
+    const unitId = getChosenUnitId(solution.problem.unitIds, quantityId);
+    if (unitId !== 'radian-per-second' && unitId !== 'degree-per-second') {
+      return formatValue(solution, quantityId, context);
+    }
+    // The 2π in a formula turns revolutions into radians, so beside it a speed must be in revolutions.
+    const speed = convertFromSi(convertToSi(solution.values[quantityId], unitId), RPM_UNIT_ID);
+    return formatMeasurement(roundToTenDigits(speed), RPM_UNIT_ID, context.numberFormat);
+  }
+
   return solution.rearrangement.formulas.map((formula) => {
     const output = solution.values[formula.outputId];
     const relation = output.equals(roundToTenDigits(output)) ? '=' : '≈';

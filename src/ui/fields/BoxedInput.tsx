@@ -33,7 +33,7 @@ export function BoxedInput({
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.background;
+  const validBorderColor = isFocused ? colors.primary : colors.surfaceMuted;
   const borderColor = errorMessage === undefined ? validBorderColor : colors.danger;
   return (
     <Pressable

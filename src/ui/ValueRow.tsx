@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { rowStyles } from './rowStyles';
+import { RowContainer } from './RowContainer';
 import { Text } from './Text';
 import { CARD_GAP } from './theme/metrics';
-import { Touchable } from './Touchable';
 
 interface ValueRowProps {
   label: string;
@@ -20,33 +19,23 @@ interface ValueRowProps {
 /** A label with its value at the end. A value that does not fit moves to a second line. */
 export function ValueRow({ label, value, suffix, onPress }: ValueRowProps): ReactElement {
   const spokenValue = [value, suffix].filter(Boolean).join(' ');
-  const content = (
-    <View style={styles.content}>
-      <Text style={styles.label}>{label}</Text>
-      <View style={styles.value}>
-        <Text variant="bodyStrong" align="end" style={styles.shrink}>
-          {value}
-        </Text>
-        {suffix !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {suffix}
-          </Text>
-        )}
-      </View>
-    </View>
-  );
-  if (onPress === undefined) {
-    return (
-      <View accessible aria-label={label} aria-valuetext={spokenValue} style={rowStyles.row}>
-        {content}
-      </View>
-    );
-  }
   return (
-    <Touchable label={label} aria-valuetext={spokenValue} onPress={onPress} style={rowStyles.row}>
-      {content}
-      <Icon source={ChevronRight} color="textMuted" size={18} isDirectional />
-    </Touchable>
+    <RowContainer label={label} aria-valuetext={spokenValue} onPress={onPress}>
+      <View style={styles.content}>
+        <Text style={styles.label}>{label}</Text>
+        <View style={styles.value}>
+          <Text variant="bodyStrong" align="end" style={styles.shrink}>
+            {value}
+          </Text>
+          {suffix !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {suffix}
+            </Text>
+          )}
+        </View>
+      </View>
+      {onPress && <Icon source={ChevronRight} color="textMuted" size={18} isDirectional />}
+    </RowContainer>
   );
 }
 

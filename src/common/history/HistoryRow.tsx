@@ -9,7 +9,7 @@ import { RowGroup } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { useToast } from '../../ui/overlays/ToastContext';
+import { useDeletionToast } from '../../ui/overlays/useDeletionToast';
 import { SwipeableRow, type SwipeAction } from '../../ui/SwipeableRow';
 import { Text } from '../../ui/Text';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
@@ -27,7 +27,7 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: HistoryRowProps) {
   const { t } = useTranslation();
   const runWrite = useDatabaseWrite();
-  const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const summary = summarizeHistoryEntry(entry, { ...useFormatters(), t });
   const toolName = t(`tools.${entry.tool}`);
@@ -37,10 +37,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: 
     const { status } = await runWrite((database) => deleteHistoryEntry(database, entry.id));
     if (status === 'ok') {
       const restoreEntry = () => runWrite((database) => restoreHistoryEntry(database, entry));
-      showToast({
-        message: t('common.deleted'),
-        action: { label: t('common.undo'), onPress: restoreEntry },
-      });
+      showDeletionToast(restoreEntry);
     }
   }
 

@@ -1,7 +1,7 @@
 import { Decimal } from '../numbers/Decimal';
 import type { InvoiceTotals } from './calculateInvoiceTotals';
 import type { InvoiceLine } from './Invoice';
-import { padAmount } from './padAmount';
+import { padAmount } from '../money/padAmount';
 
 export interface PrintedLine extends InvoiceLine {
   total: string;

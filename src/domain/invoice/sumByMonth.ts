@@ -1,6 +1,6 @@
 import { Decimal } from '../numbers/Decimal';
 import type { InvoiceSummary } from './Invoice';
-import { padAmount } from './padAmount';
+import { padAmount } from '../money/padAmount';
 
 export interface MonthTotal {
   /** "2027-01" */

@@ -1,5 +1,5 @@
 import type { SummaryContext } from '../../common/history/ToolHistory';
-import { padAmount } from '../../domain/invoice/padAmount';
+import { padAmount } from '../../domain/money/padAmount';
 import type { Pricing } from '../../domain/price/calculatePrice';
 import type { PriceInputs } from '../../domain/price/PriceInputs';
 import type { Report } from '../../domain/report/Report';

@@ -1,13 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroupItem } from '../Card';
-import { EmptyState } from '../EmptyState';
-import { SearchField } from '../fields/SearchField';
-import { CARD_GAP, GUTTER } from '../theme/metrics';
+import { CARD_GAP } from '../theme/metrics';
 import {
   indexOptions,
   listPickerItems,
@@ -15,6 +10,7 @@ import {
   type PickerItem,
 } from './listPickerItems';
 import { OptionRow, type PickerOption } from './OptionRow';
+import { SearchableList } from './SearchableList';
 import { Sheet } from './Sheet';
 
 interface PickerListProps<Value extends string> {
@@ -34,7 +30,6 @@ function PickerList<Value extends string>({
   isMultiSelect,
   onSelect,
 }: PickerListProps<Value>) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   // The order is fixed on opening, so that rows do not move while several are ticked.
   const [leadingValues] = useState([...selectedValues, ...recentValues]);
@@ -58,26 +53,13 @@ function PickerList<Value extends string>({
   );
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        key={query}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={({ option }) => option.value}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('common.noMatches')}
-            message={t('common.noMatchesHint')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      query={query}
+      onQueryChange={setQuery}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ option }) => option.value}
+    />
   );
 }
 
@@ -95,7 +77,5 @@ export function PickerSheet<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
-  list: { paddingHorizontal: GUTTER },
   groupEnd: { paddingBottom: CARD_GAP },
 });

@@ -1,5 +1,5 @@
 import type { SummaryContext } from '../../../common/history/ToolHistory';
-import { padAmount } from '../../../domain/invoice/padAmount';
+import { padAmount } from '../../../domain/money/padAmount';
 import { Decimal } from '../../../domain/numbers/Decimal';
 import type { Report, ReportRow } from '../../../domain/report/Report';
 import type { ZakatAssessment } from '../../../domain/zakat/calculateZakat';

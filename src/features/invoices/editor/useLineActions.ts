@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { InvoiceLine } from '../../../domain/invoice/Invoice';
 import { insertLine, moveLine, removeLine } from '../../../domain/invoice/lineEdits';
-import { useToast } from '../../../ui/overlays/ToastContext';
+import { useDeletionToast } from '../../../ui/overlays/useDeletionToast';
 import type { SwipeAction } from '../../../ui/SwipeableRow';
 import type { EditDraft } from './useDraftEdit';
 
@@ -20,17 +20,14 @@ export function useLineActions(
   onDelete: () => void,
 ): (lineIndex: number) => LineAction[] {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showDeletionToast = useDeletionToast();
 
   async function deleteLine(line: InvoiceLine, lineIndex: number) {
     onDelete();
     if (await editDraft(({ lines }) => ({ lines: removeLine(lines, line.id) }))) {
       const restoreLine = () =>
         editDraft(({ lines }) => ({ lines: insertLine(lines, line, lineIndex) }));
-      showToast({
-        message: t('common.deleted'),
-        action: { label: t('common.undo'), onPress: restoreLine },
-      });
+      showDeletionToast(restoreLine);
     }
   }
 

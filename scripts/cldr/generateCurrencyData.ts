@@ -18,13 +18,13 @@ const ACTIVE_CURRENCIES = [...isoCurrencies, ...ADDED_CURRENCIES]
   .filter(({ code }) => !HIDDEN_CODES.includes(code))
   .sort((first, second) => first.code.localeCompare(second.code, 'en'));
 
-export function readCldrCurrencies(language: Language): CldrCurrencies {
+function readCldrCurrencies(language: Language): CldrCurrencies {
   type Content = { numbers: { currencies: CldrCurrencies } };
   return readCldrLocaleFile<Content>('cldr-numbers-full', language, 'currencies.json').numbers
     .currencies;
 }
 
-function buildCurrencyNames(language: Language): Record<string, string | undefined> {
+export function buildCurrencyNames(language: Language): Record<string, string | undefined> {
   const currencies = readCldrCurrencies(language);
   const englishCurrencies = readCldrCurrencies('en');
   return Object.fromEntries(

@@ -1,5 +1,5 @@
 import type { Language, WordsLanguage } from '../../src/domain/languages/Language';
-import { CURRENCY_CODES, getCurrencyName } from '../../src/domain/money/currencies';
+import { buildCurrencyNames } from './generateCurrencyData';
 import { readCldrLocaleFile } from './readCldrFile';
 import { writeLanguageTables } from './writeGeneratedFiles';
 
@@ -41,8 +41,7 @@ function buildEndings(language: WordsLanguage, baseLanguage: Language): Record<s
   type Content = { numbers: { currencies: Record<string, CldrCurrency> } };
   const { numbers } = readCldrLocaleFile<Content>('cldr-numbers-full', language, 'currencies.json');
   const endings: Record<string, string> = {};
-  for (const code of CURRENCY_CODES) {
-    const displayName = getCurrencyName(code, baseLanguage);
+  for (const [code, displayName = code] of Object.entries(buildCurrencyNames(baseLanguage))) {
     const forms = listForms(numbers.currencies[code] ?? {}, displayName, language);
     if (forms.some((form) => form !== displayName)) {
       endings[code] = forms.map((form) => encodeForm(form, displayName)).join('|');

@@ -9,6 +9,7 @@ interface CldrUnits {
   language: Language;
   /** Units by ID, and patterns by CLDR's key, such as "per" and "10p3". */
   entries: Record<string, Record<string, string>>;
+  shortEntries: Record<string, Record<string, string>>;
   corrections: Record<string, string>;
 }
 
@@ -29,12 +30,18 @@ const NATIONALITY = /амер\. | amerykańs[a-z]+|\bam\. |engelske? | - 米国/
 const ACCUSATIVE_LANGUAGES: Language[] = ['pl', 'uk'];
 
 function readCldrUnits(language: Language): CldrUnits {
-  type Content = { units: { long: CldrUnits['entries'] } };
+  type Content = { units: Record<'long' | 'short', CldrUnits['entries']> };
   const { units } = readCldrLocaleFile<Content>('cldr-units-full', language, 'units.json');
-  const entries = Object.fromEntries(
-    Object.entries(units.long).map(([key, entry]) => [key.replace(/^[a-z]+-/, ''), entry]),
-  );
-  return { language, entries, corrections: UNIT_NAME_CORRECTIONS[language] ?? {} };
+  const readEntries = (width: 'long' | 'short') =>
+    Object.fromEntries(
+      Object.entries(units[width]).map(([key, entry]) => [key.replace(/^[a-z]+-/, ''), entry]),
+    );
+  return {
+    language,
+    entries: readEntries('long'),
+    shortEntries: readEntries('short'),
+    corrections: UNIT_NAME_CORRECTIONS[language] ?? {},
+  };
 }
 
 function fillPattern(pattern: string | undefined, ...values: string[]): string {
@@ -106,6 +113,12 @@ function buildName(unitId: string, units: CldrUnits): string {
   return isPower ? buildPowerName(unitId, units, buildName) : buildPrefixedName(unitId, units);
 }
 
+/** Returns the abbreviation in the language's own script, such as "кг", where it has one. */
+function listLocalAbbreviations(unitId: UnitId, { shortEntries }: CldrUnits): string[] {
+  const abbreviation = fillPattern(shortEntries[unitId]?.['unitPattern-count-other'] ?? '');
+  return /(?![\p{Script=Latin}μ])\p{L}/u.test(abbreviation) ? [abbreviation] : [];
+}
+
 /** Returns the name to display, then the other forms that follow a number, separated by "|". */
 function buildNameForms(unitId: UnitId, units: CldrUnits): string {
   const plainUnitId = unitId.replace(VARIANT_SUFFIX, '');
@@ -113,6 +126,7 @@ function buildNameForms(unitId: UnitId, units: CldrUnits): string {
   const countForms = Object.entries(units.entries[plainUnitId] ?? {})
     .filter(([key]) => key.startsWith('unitPattern-count-'))
     .map(([, pattern]) => fillPattern(pattern).replace(NATIONALITY, ''))
+    .concat(listLocalAbbreviations(unitId, units))
     .filter((form) => form !== name);
   const capitalizedName = name.charAt(0).toLocaleUpperCase(units.language) + name.slice(1);
   return [capitalizedName, ...new Set(countForms)].join('|');

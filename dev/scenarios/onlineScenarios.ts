@@ -49,6 +49,10 @@ export const ONLINE_SCENARIOS: Record<string, Scenario> = {
   silence({ fakes }) {
     fakes.recognition.text = '';
   },
+  'long-transcript'({ fakes }) {
+    fakes.recognition.text =
+      'seven hundred and seventy-seven thousand three hundred and eighteen point four five divided by the square root of eighty-one';
+  },
   'unknown-word'({ fakes }) {
     fakes.recognition.text = 'two thirds of ninety';
   },

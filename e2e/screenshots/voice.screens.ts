@@ -1,6 +1,5 @@
+import { holdMic } from '../holdMic';
 import { captureState } from './captureState';
-
-const SPEECH_DURATION_MS = 1200;
 
 const SCREEN_OPENERS = {
   words: (app, scenario) => app.openTool('words', scenario),
@@ -13,6 +12,7 @@ const SCREEN_OPENERS = {
 /** For each state: its scenario, and the key of a button that appears once it is reached. */
 const STATES_AFTER_SPEAKING = {
   heard: [undefined, 'common.undo'],
+  longest: ['long-transcript', 'common.undo'],
   transcribing: ['slow-reply', 'common.cancel'],
   'unknown-word': ['unknown-word', 'common.close'],
   silence: ['silence', 'common.close'],
@@ -21,12 +21,6 @@ const STATES_AFTER_SPEAKING = {
   denied: ['microphone-denied', 'common.close'],
   failure: ['microphone-failure', 'common.close'],
 };
-
-async function holdMic(app) {
-  await app.getControl('button', app.t('voice.button')).hover({ force: true });
-  await app.page.mouse.down();
-  await app.page.waitForTimeout(SPEECH_DURATION_MS);
-}
 
 for (const [screenName, openScreen] of Object.entries(SCREEN_OPENERS)) {
   captureState(`voice-${screenName}-recording`, async (app) => {

@@ -26,14 +26,15 @@ export function useNumberRecognition(field: NumberField): NumberRecognition {
   const { network } = useServices();
   const isScanEnabled = useFeatureFlags().ocr_enabled;
   const [scanStatus, setScanStatus] = useState<'closed' | 'open' | 'offline'>('closed');
+  const [textAtScan, setTextAtScan] = useState(field.text);
   const voiceInput = useVoiceInput({
     content: field.text,
     parseTranscript: parseSpokenNumber,
     setValue: field.setValue,
     restoreContent: field.setText,
   });
-  // Only one card fits under the field, so the one for voice replaces the one for scanning.
-  if (scanStatus === 'offline' && voiceInput.state.status !== 'idle') {
+  const isOtherInputInUse = field.text !== textAtScan || voiceInput.state.status !== 'idle';
+  if (scanStatus === 'offline' && isOtherInputInUse) {
     setScanStatus('closed');
   }
 
@@ -41,6 +42,7 @@ export function useNumberRecognition(field: NumberField): NumberRecognition {
 
   async function openScan() {
     voiceInput.cancelInput();
+    setTextAtScan(field.text);
     setScanStatus((await network.isConnected()) ? 'open' : 'offline');
   }
 

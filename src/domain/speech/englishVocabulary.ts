@@ -38,7 +38,7 @@ export const ENGLISH_VOCABULARY: readonly VocabularyEntry[] = [
   ['currency', 'peso, pesos, dinar, dinars, dirham, dirhams, riyal, riyals, rand, naira, taka'],
   ['subunit', 'cent, cents, penny, pence, p, paisa, paise, centavos, halalas, kobo'],
   ['unsupported', 'halves, quarter, quarters, hundredth, hundredths, thousandth, thousandths'],
-  ['unsupported', 'hundreds, thousands, m, mil, b, bn, fils'],
+  ['unsupported', 'hundreds, thousands, m, mil, b, bn, fils, comma'],
   ...ORDINALS_FROM_FIRST.flat().map((word) => ['unsupported', word] as const),
   ...ORDINALS_FROM_FIRST.slice(2).map(([word]) => ['unsupported', `${word}s`] as const),
 

@@ -58,6 +58,7 @@ test.each([
   ['decimals with a scale', 'three point one hundred five'],
   ['one digit after a currency', 'twenty dollars five'],
   ['cents that may or may not include the hundreds', 'one hundred and five cents'],
+  ['digits that may be a list', 'Five, oh, three, five.'],
   ['an overlong transcript', 'one '.repeat(1000)],
 ])('rejects %s', (_name, transcript) => {
   expect(parseSpokenNumber(transcript)).toEqual({ status: 'error', code: 'notUnderstood' });

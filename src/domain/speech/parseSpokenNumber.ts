@@ -28,7 +28,11 @@ export function parseSpokenNumber(transcript: string, locale?: SpeechLocale): Sp
   }
   const leadingTokens = tokens.slice(0, cursor.index).filter(({ type }) => type !== 'currency');
   const amount = readAmount(cursor);
-  if (amount === null || NUMBER_TYPES.some((type) => cursor.isAt(type))) {
+  // "Five, oh, three" can be one number or a list of three.
+  const mayContinue = NUMBER_TYPES.some(
+    (type) => cursor.isAt(type) || cursor.isAt('punctuation', type),
+  );
+  if (amount === null || mayContinue) {
     return NOT_UNDERSTOOD;
   }
 

@@ -10,7 +10,7 @@ import type { ToolParams } from '../../common/routes/routes';
 import { BackButton } from '../../ui/screen/BackButton';
 import { Screen } from '../../ui/screen/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { GUTTER } from '../../ui/theme/metrics';
+import { GUTTER, MIN_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
 import { CalculatorDisplay } from './CalculatorDisplay';
 import { CalculatorHistoryButton } from './CalculatorHistoryButton';
 import { CalculatorKeypad } from './CalculatorKeypad';
@@ -29,6 +29,7 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
   const insets = useSafeAreaInsets();
   const calculator = useCalculator(params?.receivedValue);
   const voiceInput = useCalculatorVoiceInput(calculator);
+  const voiceStatus = voiceInput.state.status;
   const isPushed = name === 'calc';
   useAdLayoutLock(calculator.state.expression !== '');
 
@@ -44,23 +45,29 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
     <Screen>
       <View style={styles.header}>
         {isPushed && <BackButton />}
-        <View style={styles.modes}>
-          <SegmentedControl
-            options={MODES.map((value) => ({ value, label: t(`calculator.modes.${value}`) }))}
-            value={calculator.mode}
-            onChange={calculator.setMode}
-          />
-        </View>
+        {voiceStatus === 'applied' ? (
+          <ScrollView alwaysBounceVertical={false} style={styles.transcript}>
+            <VoiceStatus voiceInput={voiceInput} />
+          </ScrollView>
+        ) : (
+          <View style={styles.modes}>
+            <SegmentedControl
+              options={MODES.map((value) => ({ value, label: t(`calculator.modes.${value}`) }))}
+              value={calculator.mode}
+              onChange={calculator.setMode}
+            />
+          </View>
+        )}
         <View style={styles.actions}>
           <MicButton voiceInput={voiceInput} />
           <CalculatorHistoryButton onSelect={calculator.restoreInputs} />
         </View>
       </View>
       <View style={styles.displayArea}>
-        {voiceInput.state.status === 'idle' ? (
+        {voiceStatus === 'idle' || voiceStatus === 'applied' ? (
           <CalculatorDisplay calculator={calculator} />
         ) : (
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.voiceStatus}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.voiceCard}>
             <VoiceStatus voiceInput={voiceInput} />
           </ScrollView>
         )}
@@ -78,10 +85,12 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
 const styles = StyleSheet.create({
   header: { paddingTop: 8, paddingHorizontal: 8, flexDirection: 'row', alignItems: 'center' },
   modes: { flexShrink: 1, minWidth: 176, paddingStart: 8 },
-  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  // A fixed height, so that a long transcript scrolls and no key moves.
+  transcript: { flex: 1, height: MIN_TOUCH_SIZE, marginStart: 8, borderRadius: RADII.button },
+  actions: { marginStart: 'auto', flexDirection: 'row' },
   // The basis is the minimum height; the keypad shrinks to leave it.
   displayArea: { flexGrow: 1, flexBasis: '26%', minHeight: 146 },
-  voiceStatus: {
+  voiceCard: {
     flexGrow: 1,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,

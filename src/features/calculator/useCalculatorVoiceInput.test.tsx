@@ -42,6 +42,14 @@ describe('"twelve times four"', () => {
     expect(getExpression()).toHaveTextContent('7');
   });
 
+  test('gives way to the mode switch after 7 seconds', async () => {
+    await speakIntoMic();
+
+    await advanceTime(7000);
+
+    expect(screen.getByRole('tab', { name: 'Scientific' })).toBeVisible();
+  });
+
   test('does not overwrite a key pressed while waiting for it', async () => {
     services.recognition.delayMs = 3000;
     await speakIntoMic();

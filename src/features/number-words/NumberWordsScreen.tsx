@@ -5,6 +5,7 @@ import { useFormatters } from '../../common/formatting/useFormatters';
 import { getNumberInputProps } from '../../common/number-input/getNumberInputProps';
 import { SignButton } from '../../common/number-input/SignButton';
 import { useNumberField } from '../../common/number-input/useNumberField';
+import { useNumberRecognition } from '../../common/recognition/useNumberRecognition';
 import type { StackScreenProps } from '../../common/routes/routes';
 import { getMinorUnitDigits } from '../../domain/money/currencies';
 import { MAX_SPELLED_FRACTION_DIGITS } from '../../domain/number-words/spellNumber';
@@ -30,6 +31,7 @@ export function NumberWordsScreen({ route: { params } }: StackScreenProps<'words
     maxFractionDigits:
       currency === null ? MAX_SPELLED_FRACTION_DIGITS : getMinorUnitDigits(currency),
   });
+  const recognition = useNumberRecognition(field);
 
   const otherLanguages = pinnedLanguages.filter((pinnedLanguage) => pinnedLanguage !== language);
   const inputs = field.value === null ? null : { value: field.value, language, currency, style };
@@ -53,7 +55,9 @@ export function NumberWordsScreen({ route: { params } }: StackScreenProps<'words
         errorMessage={field.errorMessage}
         hint={field.hint}
         autoFocus={field.isEmpty}
+        accessory={recognition.buttons}
       />
+      {recognition.panels}
       <WordsCard choices={choices} inputs={inputs} result={result} />
       <ChoiceControls choices={choices} onChange={changeChoices} />
       <AlsoInSection languages={otherLanguages} inputs={inputs} />

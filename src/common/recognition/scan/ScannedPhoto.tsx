@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Image, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { Image, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getPhotoUri, type Photo } from '../../../services/Photo';
 import type { NumberRegion } from '../../../services/RecognitionService';
@@ -19,7 +19,7 @@ interface ScannedPhotoProps {
   onSelect: (number: string) => void;
 }
 
-/** The photo with a box around each number. Screen readers use the chips beneath it instead. */
+/** The photo at full width, with a box around each number. Screen readers use the chips instead. */
 export function ScannedPhoto({
   photo,
   regions = [],
@@ -28,13 +28,27 @@ export function ScannedPhoto({
 }: ScannedPhotoProps): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
-  const maxWidth = Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
-  const maxHeight = window.height * MAX_WINDOW_HEIGHT_RATIO;
-  const scale = Math.min(maxWidth / photo.width, maxHeight / photo.height);
+  const scrollView = useRef<ScrollView>(null);
+  const scale = (Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * GUTTER) / photo.width;
   const size = { width: photo.width * scale, height: photo.height * scale };
+  const frameHeight = Math.min(size.height, window.height * MAX_WINDOW_HEIGHT_RATIO);
+
+  const totalRegion = regions.find(({ number }) => number === likelyTotal);
+  const scrollOffset = Math.max(0, (totalRegion?.y ?? 0.5) * size.height - frameHeight / 2);
+  const scrollToTotal = useCallback(() => {
+    scrollView.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [scrollOffset]);
+  useEffect(scrollToTotal, [scrollToTotal]);
+
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.result }]}>
-      <View style={LEFT_TO_RIGHT}>
+    <ScrollView
+      ref={scrollView}
+      nestedScrollEnabled
+      bounces={false}
+      onContentSizeChange={scrollToTotal}
+      style={[styles.frame, { height: frameHeight }]}
+    >
+      <View aria-hidden style={LEFT_TO_RIGHT}>
         <Image source={{ uri: getPhotoUri(photo) }} accessibilityIgnoresInvertColors style={size} />
         {regions.map(({ number, x, y, width, height }, index) => (
           <Pressable
@@ -54,11 +68,11 @@ export function ScannedPhoto({
           />
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADII.card, overflow: 'hidden', alignItems: 'center' },
+  frame: { borderRadius: RADII.card, flexGrow: 0 },
   box: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
 });

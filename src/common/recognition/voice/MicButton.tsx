@@ -55,7 +55,7 @@ export function MicButton({ voiceInput, variant }: MicButtonProps): ReactElement
   return (
     <GestureDetector gesture={holdGesture}>
       {/* The gesture is outside the disabled view, so that a press can still show the reason. */}
-      <View collapsable={false} style={styles.touchArea}>
+      <View collapsable={false}>
         <View
           accessible
           role="button"
@@ -84,7 +84,6 @@ export function MicButton({ voiceInput, variant }: MicButtonProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  touchArea: { pointerEvents: 'box-only' },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -6,9 +6,10 @@ import { Notice } from '../../../ui/Notice';
 import { PendingRequestRow } from '../PendingRequestRow';
 import { RecognitionNotice } from '../RecognitionNotice';
 import { RecordingCard } from './RecordingCard';
+import { TranscriptRow } from './TranscriptRow';
 import type { VoiceInput } from './useVoiceInput';
 
-/** One card for the recording, the request or the failure. It renders nothing while idle. */
+/** One card for the recording, the request or its outcome. It renders nothing while idle. */
 export function VoiceStatus({ voiceInput }: { voiceInput: VoiceInput }): ReactElement | null {
   const { t } = useTranslation();
   const { state, cancelInput } = voiceInput;
@@ -19,6 +20,8 @@ export function VoiceStatus({ voiceInput }: { voiceInput: VoiceInput }): ReactEl
       return <RecordingCard session={state.session} onCancel={cancelInput} />;
     case 'transcribing':
       return <PendingRequestRow label={t('voice.transcribing')} onCancel={cancelInput} />;
+    case 'applied':
+      return <TranscriptRow transcript={state.transcript} onUndo={state.undo} />;
     case 'failed':
       return <RecognitionNotice code={state.code} onRetry={state.retry} onClose={cancelInput} />;
     case 'notUnderstood':

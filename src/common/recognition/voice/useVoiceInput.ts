@@ -1,25 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import type { SpeechLocale } from '../../../domain/speech/SpeechLocale';
 import type { SpeechResult } from '../../../domain/speech/SpeechResult';
-import type { RecordingSession } from '../../../services/Microphone';
 import type { Recording } from '../../../services/RecognitionService';
 import { useServices } from '../../../services/ServicesContext';
-import { useToast } from '../../../ui/overlays/ToastContext';
-import { useLifecycleListener } from '../../lifecycle/useLifecycleListener';
 import type { FailureCode } from '../RecognitionNotice';
-import { useAbortableTask } from '../useAbortableTask';
 import { useSpeechLanguage } from './useSpeechLanguage';
 import { useSpeechRecorder } from './useSpeechRecorder';
-
-type VoiceState =
-  | { status: 'idle' }
-  | { status: 'recording'; session: RecordingSession }
-  | { status: 'transcribing' }
-  | { status: 'notUnderstood'; transcript: string; unknownWord?: string }
-  | { status: 'failed'; code: FailureCode; retry?: () => void };
+import { useVoiceState, type VoiceState } from './useVoiceState';
 
 interface VoiceTarget<Content> {
   /** What the input holds now. A change cancels the request, so no reply overwrites typing. */
@@ -40,31 +26,13 @@ export interface VoiceInput {
   cancelInput: () => void;
 }
 
-const IDLE: VoiceState = { status: 'idle' };
-
 /** Records, transcribes and fills in `target`. Pass the result to `MicButton` and `VoiceStatus`. */
 export function useVoiceInput<Content>(target: VoiceTarget<Content>): VoiceInput {
-  const { t } = useTranslation();
   const { network, recognition } = useServices();
-  const showToast = useToast();
   const { language, locale } = useSpeechLanguage();
   const { isDenied, checkPreconditions, queueRecording } = useSpeechRecorder();
-  const { startTask, abortTask } = useAbortableTask();
-  const { startTask: createStopSignal, abortTask: stopRecording } = useAbortableTask();
-  const [state, setState] = useState<VoiceState>(IDLE);
-
-  const cancelInput = useCallback(() => {
-    abortTask();
-    stopRecording();
-    setState(IDLE);
-  }, [abortTask, stopRecording]);
-  useEffect(() => cancelInput, [cancelInput, target.content]);
-  useFocusEffect(useCallback(() => cancelInput, [cancelInput]));
-  useLifecycleListener('background', () => {
-    if (state.status === 'recording') {
-      cancelInput();
-    }
-  });
+  const { state, setState, createCancelSignal, createStopSignal, stopRecording, cancelInput } =
+    useVoiceState(target.content);
 
   function applyTranscript(transcript: string): VoiceState {
     if (transcript === '') {
@@ -76,15 +44,15 @@ export function useVoiceInput<Content>(target: VoiceTarget<Content>): VoiceInput
       return { status: 'notUnderstood', transcript, unknownWord };
     }
     target.setValue(result.value);
-    showToast({
-      message: t('voice.heard', { transcript }),
-      action: { label: t('common.undo'), onPress: () => target.restoreContent(target.content) },
-    });
-    return IDLE;
+    const undo = () => {
+      target.restoreContent(target.content);
+      cancelInput();
+    };
+    return { status: 'applied', transcript, undo };
   }
 
   async function transcribeRecording(recording: Recording) {
-    const signal = startTask();
+    const signal = createCancelSignal();
     setState({ status: 'transcribing' });
     const reply = await recognition.transcribe(recording, language, signal);
     const isOffline = reply.status === 'error' && !(await network.isConnected());
@@ -107,7 +75,7 @@ export function useVoiceInput<Content>(target: VoiceTarget<Content>): VoiceInput
   }
 
   async function startRecording() {
-    const signal = startTask();
+    const signal = createCancelSignal();
     const stopSignal = createStopSignal();
     const updateState = (nextState: VoiceState) => {
       if (!signal.aborted) {
@@ -133,7 +101,7 @@ export function useVoiceInput<Content>(target: VoiceTarget<Content>): VoiceInput
   const isDenialOutdated =
     state.status === 'failed' && state.code === 'microphoneDenied' && !isDenied;
   return {
-    state: isDenialOutdated ? IDLE : state,
+    state: isDenialOutdated ? { status: 'idle' } : state,
     isDenied,
     startRecording,
     stopRecording,

@@ -1,5 +1,8 @@
-/** Latin, Greek and Cyrillic. In other scripts a connecting word may be attached to a name. */
+/** Latin, Greek and Cyrillic. */
 const CASED_LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ԯḀ-ỿ]/;
+
+/** Those, and Hebrew, Arabic, Devanagari and Bengali: the scripts with spaces between words. */
+const SPACED_LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ԯḀ-ỿ\u05d0-\u06ff\u0900-\u09ff]/;
 
 /** Patterns that match any word of one list, in either case. */
 export interface WordMatcher {
@@ -10,17 +13,21 @@ export interface WordMatcher {
   atEnd: RegExp;
 }
 
-/** A word may not start or end between two cased letters, so "in" does not match in "min". */
-function createWordPattern(word: string): string {
-  const startBoundary = CASED_LETTER.test(word.slice(0, 1)) ? `(?<!${CASED_LETTER.source})` : '';
-  const endBoundary = CASED_LETTER.test(word.slice(-1)) ? `(?!${CASED_LETTER.source})` : '';
+/** A word may not start or end between two of `letter`, so "in" does not match in "min". */
+function createWordPattern(word: string, letter: RegExp): string {
+  const startBoundary = letter.test(word.slice(0, 1)) ? `(?<!${letter.source})` : '';
+  const endBoundary = letter.test(word.slice(-1)) ? `(?!${letter.source})` : '';
   return startBoundary + word.replace(/[.*+?^${}()|[\]\\]/g, '\\$&') + endBoundary;
 }
 
-/** `words` must hold at least one word, and no empty one. The longest matching word wins. */
-export function createWordMatcher(words: string[]): WordMatcher {
+/**
+ * `words` must hold at least one word, and no empty one. The longest matching word wins.
+ * `allowsAffixes` lets a word attach to another in a script without case, as Hebrew "ל" does.
+ */
+export function createWordMatcher(words: string[], { allowsAffixes = false } = {}): WordMatcher {
+  const letter = allowsAffixes ? CASED_LETTER : SPACED_LETTER;
   const sortedWords = [...new Set(words)].sort((first, second) => second.length - first.length);
-  const pattern = `(?:${sortedWords.map(createWordPattern).join('|')})`;
+  const pattern = `(?:${sortedWords.map((word) => createWordPattern(word, letter)).join('|')})`;
   return {
     words: sortedWords,
     anywhere: new RegExp(pattern, 'gi'),

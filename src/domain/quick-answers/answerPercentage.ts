@@ -21,7 +21,9 @@ export function answerPercentage(
   const baseText = NUMBER.exec(remainder)?.[0];
   const wordsText = remainder.replace(NUMBER, ' ').trim();
   // Without a connecting word, "80 -15%" is a subtraction.
-  if (!percentText || !baseText || !wordsText || trimWords(wordsText, vocabulary.percentOf)) {
+  const isSubtraction = wordsText === '' && text.includes('-');
+  const hasUnknownText = trimWords(wordsText, vocabulary.percentOf) !== '';
+  if (percentText === undefined || baseText === undefined || isSubtraction || hasUnknownText) {
     return [];
   }
   const percent = validateNumberInput(percentText.replace('%', ''), decimalSeparator, SIGNED);

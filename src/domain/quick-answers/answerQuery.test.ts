@@ -28,6 +28,7 @@ describe('a percentage', () => {
     ['Hindi', '80 का 15%', { percentOf: 'का' }],
     ['Arabic', '١٥٪ من ٨٠', { percentOf: 'من' }],
     ['Hebrew, whose hyphen is no minus sign', '15% מ-80', { percentOf: 'מ' }],
+    ['Persian, without a connecting word', '۱۵ درصد ۸۰', { percentSign: 'درصد' }],
     ['Finnish', '15 % 80:stä', { percentOf: 'stä' }],
     ['Chinese', '80的百分之15', { percentOf: '的', percentSign: '百分之' }],
   ])('is read in %s', (_name, query, wordLists) => {

@@ -69,3 +69,12 @@ test.each([
 ])('leaves %s to the unit converter', (_name, query, expected) => {
   expect(listResults(query)).toEqual([expected]);
 });
+
+test.each([
+  ['starts with a word for "pm"', '5 متر', 'ar', 'م', 'meter'],
+  ['is also a word for "pm"', '3 дня', 'ru', 'дня', 'day'],
+])('converts a unit whose name %s', (_name, query, language, afterNoon, fromUnitId) => {
+  const { answers } = runQuery(query, { language, wordLists: { afterNoon } });
+
+  expect(answers[0].inputs).toMatchObject({ fromUnitId });
+});

@@ -55,6 +55,11 @@ function convertWallTime(wallTime: WallTime, [source, target]: LocationPair): Re
   ];
 }
 
+/** Russian "3 дня" is both 3pm and three days. Few who type "3pm" mean picometers. */
+function isQuantity(query: string, { findUnitIds }: QueryContext): boolean {
+  return findUnitIds(query.replace(/^\d+/, '')).some((unitId) => unitId !== 'picometer');
+}
+
 /** Answers "3pm London in Karachi" for the current date in the source zone. */
 export function answerTime(query: string, context: QueryContext): Reading[] {
   const clockTime = extractClockTime(query, context.vocabulary);
@@ -62,7 +67,7 @@ export function answerTime(query: string, context: QueryContext): Reading[] {
     return [];
   }
   const pairs = listLocationPairs(clockTime.remainder, context);
-  if (pairs.length === 0 && clockTime.isUnmistakable) {
+  if (pairs.length === 0 && clockTime.isUnmistakable && !isQuantity(query, context)) {
     return [{ status: 'error', tool: 'date', code: 'missingLocation' }];
   }
   return pairs.flatMap((pair) => {

@@ -27,13 +27,15 @@ export function createVocabulary(getWordList: (listId: WordListId) => string): V
   const conversionWords = [...listWords('conversion'), ...CONVERSION_SYMBOLS];
   return {
     question: createWordMatcher(listWords('question')),
-    conversion: createWordMatcher(conversionWords),
+    conversion: createWordMatcher(conversionWords, { allowsAffixes: true }),
     percentSign: createWordMatcher(listWords('percentSign')),
     percentOf: createWordMatcher(listWords('percentOf')),
     clock: createWordMatcher(listWords('clock')),
     beforeNoon: createWordMatcher(listWords('beforeNoon')),
     afterNoon: createWordMatcher(listWords('afterNoon')),
-    location: createWordMatcher([...conversionWords, ...listWords('clock')]),
+    location: createWordMatcher([...conversionWords, ...listWords('clock')], {
+      allowsAffixes: true,
+    }),
     words: createWordMatcher(listWords('words')),
     roman: createWordMatcher(listWords('roman')),
   };

@@ -9,7 +9,9 @@ import type { QueryContext } from './QueryContext';
 
 /** What "dollars", "euros" and "pounds" mean, besides the user's own currency. */
 const MAJOR_CURRENCIES = ['USD', 'EUR', 'GBP'];
-const MIN_NOUN_LENGTH = 4;
+
+/** Words such as "US" and "de" occur in currency names, but name no currency. */
+const SHORT_LATIN_WORD = /^[a-z]{0,3}$/;
 
 /** Returns the currencies that a code, symbol or noun may mean, the user's own first. */
 export function findCurrencies(
@@ -27,7 +29,7 @@ export function findCurrencies(
     return isLocalSymbol ? [...new Set([defaultCurrency, symbolOwner])] : [symbolOwner];
   }
   const noun = normalizeSearchText(mark).replace(/s$/, '');
-  if (noun.length < MIN_NOUN_LENGTH) {
+  if (SHORT_LATIN_WORD.test(noun)) {
     return [];
   }
   return [...new Set([defaultCurrency, ...MAJOR_CURRENCIES])].filter((code) => {

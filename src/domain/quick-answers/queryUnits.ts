@@ -8,7 +8,9 @@ import { listTrimmedForms } from './WordMatcher';
 
 /** The source unit follows its number directly, so the "in" of "5 in cm" is the inch. */
 export function findSourceUnits(text: string, { vocabulary, findUnitIds }: QueryContext): UnitId[] {
-  return listTrimmedForms(text, vocabulary.conversion.atEnd).filter(Boolean).flatMap(findUnitIds);
+  const isOneWordName = !text.includes(' ') && findUnitIds(text).length > 0;
+  const names = isOneWordName ? [text] : listTrimmedForms(text, vocabulary.conversion.atEnd);
+  return names.filter(Boolean).flatMap(findUnitIds);
 }
 
 export function findTargetUnits(text: string, { vocabulary, findUnitIds }: QueryContext): UnitId[] {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { createFormatters } from '../../../common/formatting/createFormatters';
 import { getUnitNames } from '../../../common/units/getUnitNames';
-import { WORDS_LANGUAGES } from '../../../domain/languages/Language';
+import { getRegionalLanguage } from '../../../domain/languages/getRegionalLanguage';
 import { getDecimalSeparator } from '../../../domain/numbers/NumberFormat';
 import { answerQuery, MAX_QUERY_LENGTH } from '../../../domain/quick-answers/answerQuery';
 import { createKeywordSearch } from '../../../domain/quick-answers/createKeywordSearch';
@@ -32,7 +32,7 @@ function createQueryContext(
 ): Omit<QueryContext, 'timestamp'> {
   return {
     language,
-    wordsLanguage: WORDS_LANGUAGES.find((tag) => tag === `${language}-${regionCode}`) ?? language,
+    wordsLanguage: getRegionalLanguage(language, regionCode),
     decimalSeparator: getDecimalSeparator(numberFormat),
     angleMode,
     defaultCurrency,

@@ -2,6 +2,7 @@ import { createDateTimeFormatters } from '../../../common/formatting/createDateT
 import { loadToolHistory, type Calculation } from '../../../common/history/loadToolHistory';
 import type { HistorySummary, SummaryContext } from '../../../common/history/ToolHistory';
 import { getUnitNames } from '../../../common/units/getUnitNames';
+import { usesAngles } from '../../../domain/expression/usesAngles';
 import { isRightToLeft } from '../../../domain/languages/Language';
 import { getCurrencyName } from '../../../domain/money/currencies';
 import { formatNumber } from '../../../domain/numbers/formatNumber';
@@ -36,7 +37,7 @@ function getDetail(answer: QuickAnswer, context: SummaryContext): string | undef
   switch (answer.tool) {
     case 'calc': {
       const { expression, angleMode } = answer.inputs;
-      return /sin|cos|tan/.test(expression) ? t(`calculator.angleModes.${angleMode}`) : undefined;
+      return usesAngles(expression) ? t(`calculator.angleModes.${angleMode}`) : undefined;
     }
     case 'unit': {
       const { getUnitName } = getUnitNames(language, t);

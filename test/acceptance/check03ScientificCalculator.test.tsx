@@ -8,7 +8,7 @@ test('sin(30) in degrees shows 0.5 before = is pressed', async () => {
   await pressTab('Calculator');
   await pressTab('Scientific');
 
-  await pressButtons('Sine', '3', '0', 'Close bracket');
+  await pressButtons('Sine', '3', '0', 'Close parenthesis');
 
   expect(screen.getByLabelText('Result')).toHaveTextContent('0.5');
 });

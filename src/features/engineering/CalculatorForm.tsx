@@ -51,7 +51,7 @@ export function CalculatorForm({ calculatorId, savedProblem }: CalculatorFormPro
   const prompt =
     outcome.status === 'incomplete' && !hasUnreadableField
       ? t('engineering.prompt', { quantity: t(`engineering.quantities.${outcome.quantityId}`) })
-      : t('money.invalidField');
+      : t('common.invalidField');
 
   return (
     <ToolScreen

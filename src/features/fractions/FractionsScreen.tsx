@@ -34,7 +34,7 @@ export function FractionsScreen({ route }: StackScreenProps<'fraction'>): ReactE
     formatters.formatMath(formatEquation([toTerm(solution.ratio)], formatters.numberFormat));
   const blankPrompt =
     problem.operation === 'simplify' ? t('fractions.promptOne') : t('fractions.promptBoth');
-  const prompt = hasInvalidField(form.visibleFields) ? t('money.invalidField') : blankPrompt;
+  const prompt = hasInvalidField(form.visibleFields) ? t('common.invalidField') : blankPrompt;
 
   return (
     <ToolScreen

@@ -76,7 +76,7 @@ export function PercentageScreen({ route }: StackScreenProps<'percent'>): ReactE
       <PercentageResultCard
         label={label}
         valueText={valueText}
-        prompt={hasError ? t('money.invalidField') : t('percentage.prompt')}
+        prompt={hasError ? t('common.invalidField') : t('percentage.prompt')}
         answer={answer}
         result={result}
       />

@@ -50,7 +50,7 @@ export function PriceScreen({ route }: StackScreenProps<'price'>): ReactElement 
       <PriceResultCard
         pricing={pricing}
         currency={currency}
-        prompt={isInvalid ? t('money.invalidField') : t(`price.prompts.${mode}`)}
+        prompt={isInvalid ? t('common.invalidField') : t(`price.prompts.${mode}`)}
         result={result}
       />
       <PriceFields form={form} errorCode={errorCode} />

@@ -46,7 +46,7 @@ export function LoanTab({ form, tabs }: { form: LoanForm; tabs: ReactNode }): Re
       <LoanResultCard
         form={form}
         plan={plan}
-        prompt={isInvalid ? t('money.invalidField') : t(`loan.${form.mode}.prompt`)}
+        prompt={isInvalid ? t('common.invalidField') : t(`loan.${form.mode}.prompt`)}
         result={result}
       />
       <LoanFields form={form} termErrorMessage={termErrorMessage} />

@@ -54,7 +54,7 @@ export function TaxTab({ form, tabs }: { form: TaxForm; tabs: ReactNode }): Reac
           { label: t('tax.tax'), amount: breakdown?.tax, color: 'accent' },
         ]}
         currency={currency}
-        prompt={form.isInvalid ? t('money.invalidField') : t('tax.prompt')}
+        prompt={form.isInvalid ? t('common.invalidField') : t('tax.prompt')}
         result={result}
       />
       <SegmentedControl

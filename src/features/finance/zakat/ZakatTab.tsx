@@ -42,7 +42,7 @@ export function ZakatTab({ form, tabs }: { form: ZakatForm; tabs: ReactNode }): 
       <ZakatResultCard
         assessment={assessment}
         currency={inputs.currency}
-        prompt={isPriceMissing ? t(`zakat.errors.${errorCode}`) : t('money.invalidField')}
+        prompt={isPriceMissing ? t(`zakat.errors.${errorCode}`) : t('common.invalidField')}
         result={result}
       />
       <ZakatFields form={form} assessment={assessment} errorCode={errorCode} />

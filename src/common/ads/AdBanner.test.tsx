@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
@@ -39,6 +40,12 @@ test('collapses when an ad fails to load', async () => {
   await renderApp({ services });
 
   act(() => services.ads.setLoadStatus('failed'));
+
+  expect(queryBanner()).toBeNull();
+});
+
+test('hides while the keyboard is open', async () => {
+  await useKeyboardState.withImplementation((select) => select({ isVisible: true }), renderApp);
 
   expect(queryBanner()).toBeNull();
 });

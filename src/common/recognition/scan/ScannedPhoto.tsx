@@ -34,7 +34,9 @@ export function ScannedPhoto({
   const frameHeight = Math.min(size.height, window.height * MAX_WINDOW_HEIGHT_RATIO);
 
   const totalRegion = regions.find(({ number }) => number === likelyTotal);
-  const scrollOffset = Math.max(0, (totalRegion?.y ?? 0.5) * size.height - frameHeight / 2);
+  // Scrolling through a fraction of the range keeps the point at that fraction of the photo in view.
+  const focusFraction = totalRegion ? totalRegion.y + totalRegion.height / 2 : 0.5;
+  const scrollOffset = focusFraction * (size.height - frameHeight);
   const scrollToTotal = useCallback(() => {
     scrollView.current?.scrollTo({ y: scrollOffset, animated: false });
   }, [scrollOffset]);

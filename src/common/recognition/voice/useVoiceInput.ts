@@ -22,7 +22,7 @@ export interface VoiceInput {
   startRecording: () => void;
   /** Ends the recording and sends it. */
   stopRecording: () => void;
-  /** Discards any recording, request or notice. */
+  /** Discards any recording, request, transcript or notice. */
   cancelInput: () => void;
 }
 

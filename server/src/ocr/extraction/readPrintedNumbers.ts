@@ -1,0 +1,95 @@
+import type { DecimalSeparator } from '../../../../src/domain/numbers/NumberFormat';
+import { parseNumberInput } from '../../../../src/domain/numbers/parseNumberInput';
+import { getQuadHeight, type Point } from '../geometry';
+import { getMean } from '../statistics';
+import { classifyLabel, type LabelKind } from './classifyLabel';
+import { findNumerals, type Numeral } from './findNumerals';
+import { inferDecimalSeparator } from './inferDecimalSeparator';
+import type { TextRow } from './joinLines';
+
+/** One occurrence of a number on the page. */
+export interface PrintedNumber {
+  /** An unsigned decimal string with the printed decimals. */
+  value: string;
+  /** An amount has decimals, grouping or a currency sign. */
+  kind: 'amount' | 'integer' | 'percentage';
+  label: LabelKind;
+  rowIndex: number;
+  height: number;
+  outline: Point[];
+}
+
+const MIN_DIGIT_CONFIDENCE = 0.85;
+const MIN_WORD_CONFIDENCE = 0.9;
+const MIN_CONFIDENT_SHARE = 1 / 3;
+
+function isConfident({ characters, wordCharacters }: Numeral): boolean {
+  const confidences = characters
+    .filter(({ text }) => /\d/.test(text))
+    .map(({ confidence }) => confidence);
+  return (
+    Math.min(...confidences) >= MIN_DIGIT_CONFIDENCE &&
+    getMean(wordCharacters.map(({ confidence }) => confidence)) >= MIN_WORD_CONFIDENCE
+  );
+}
+
+/**
+ * Digits of other scripts are read as Western ones, a few of them confidently. So nothing is kept
+ * from a page on which most numerals are doubtful.
+ */
+function findConfidentNumerals(rows: TextRow[]): Numeral[][] {
+  const numeralsByRow = rows.map(findNumerals);
+  const confidentNumeralsByRow = numeralsByRow.map((numerals) => numerals.filter(isConfident));
+  const isLegible =
+    confidentNumeralsByRow.flat().length >= MIN_CONFIDENT_SHARE * numeralsByRow.flat().length;
+  return isLegible ? confidentNumeralsByRow : [];
+}
+
+/** The model confuses dots with commas, but "1.250.75" has only one plausible reading. */
+const GROUPED_AMOUNT = /^\d{1,3}(?:[.,]\d{2,3})*[.,]\d{3}[.,]\d\d$/;
+
+function parseNumeral({ text }: Numeral, decimalSeparator: DecimalSeparator) {
+  const repairedText = GROUPED_AMOUNT.test(text) ? text.replace(/[.,](?!\d\d$)/g, '') : text;
+  return parseNumberInput(repairedText, decimalSeparator);
+}
+
+function getKind({ text, precedingText, followingText }: Numeral): PrintedNumber['kind'] {
+  if (/^ ?%/.test(followingText)) {
+    return 'percentage';
+  }
+  const hasCurrencySign =
+    /\p{Sc} ?$/u.test(precedingText) || /^ ?[\p{Sc}元円]/u.test(followingText);
+  return hasCurrencySign || /\D/.test(text) ? 'amount' : 'integer';
+}
+
+/** An amount with no word before it takes the row above as its label, unless that has a number. */
+function getLabelText({ precedingText }: Numeral, rowAbove: TextRow | undefined): string {
+  const ownLabel = precedingText.replace(/^.*\d[.,]\d\d\s(?=.*\p{L}{3})/u, '');
+  const usesRowAbove =
+    !/\p{L}{4}|\p{Script=Han}/u.test(ownLabel) && !/\d/.test(rowAbove?.text ?? '0');
+  return usesRowAbove ? `${rowAbove?.text} ${ownLabel}` : ownLabel;
+}
+
+/** Returns every confidently read number, in reading order. */
+export function readPrintedNumbers(rows: TextRow[]): PrintedNumber[] {
+  const numeralsByRow = findConfidentNumerals(rows);
+  const decimalSeparator = inferDecimalSeparator(numeralsByRow.flat());
+
+  return numeralsByRow.flatMap((numerals, rowIndex) =>
+    numerals.flatMap((numeral) => {
+      const result = parseNumeral(numeral, decimalSeparator);
+      if (result.status === 'error') {
+        return [];
+      }
+      const quads = numeral.characters.map(({ quad }) => quad);
+      return {
+        value: result.value,
+        kind: getKind(numeral),
+        label: classifyLabel(getLabelText(numeral, rows[rowIndex - 1])),
+        rowIndex,
+        height: getMean(quads.map(getQuadHeight)),
+        outline: quads.flat(),
+      };
+    }),
+  );
+}

@@ -1,0 +1,36 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { MAX_AUDIO_SECONDS } from '../../limits';
+import { RequestError } from '../../RequestError';
+import { runProgram } from './runProgram';
+
+export const FFMPEG = 'ffmpeg';
+
+const SAMPLE_RATE_HZ = 16_000;
+const BYTES_PER_SAMPLE = 2;
+
+// The input is a file because an MP4 index can follow the audio, out of a pipe's reach.
+// prettier-ignore
+const FFMPEG_ARGUMENTS = [
+  '-nostdin', '-protocol_whitelist', 'file', '-f', 'mov', '-i', 'recording.m4a',
+  '-t', String(MAX_AUDIO_SECONDS), '-ar', String(SAMPLE_RATE_HZ), '-ac', '1',
+  '-f', 's16le', 'recording.raw',
+];
+
+/** Writes the samples of the MP4 file `audio` to `recording.raw` in `directory`. */
+export async function convertAudio(
+  audio: Buffer,
+  directory: string,
+  signal: AbortSignal,
+): Promise<void> {
+  await writeFile(path.join(directory, 'recording.m4a'), audio);
+  const exitCode = await runProgram(FFMPEG, FFMPEG_ARGUMENTS, { cwd: directory, signal });
+  if (exitCode !== 0) {
+    throw new RequestError('invalidAudio');
+  }
+  const samples = await readFile(path.join(directory, 'recording.raw'));
+  if (samples.length >= MAX_AUDIO_SECONDS * SAMPLE_RATE_HZ * BYTES_PER_SAMPLE) {
+    throw new RequestError('audioTooLong');
+  }
+}

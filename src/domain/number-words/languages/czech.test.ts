@@ -20,6 +20,9 @@ test.each([
   ['a compound does not agree', '22', 'CZK', 'dvacet dva korun'],
   ['thousands do not agree with the noun', '2000', 'CZK', 'dva tisíce korun'],
   ['a CLDR name agrees in gender', '2', 'SEK', 'dvě švédské koruny'],
+  ['the plural of GEL is neuter', '2', 'GEL', 'dvě gruzínská lari'],
+  ['the plural of KZT is neuter', '2', 'KZT', 'dvě kazašská tenge'],
+  ['MAD is a dirham', '5', 'MAD', 'pět marockých dirhamů'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'cs', currency)).toBe(expected);
 });

@@ -43,5 +43,10 @@ export const czech: Grammar = {
     EUR: { unit: ['euro', 'eura', 'eur'], subunit: CENT },
     GBP: { unit: ['libra', 'libry', 'liber'], subunit: ['pence', 'pence', 'pencí'] },
     USD: { unit: ['dolar', 'dolary', 'dolarů'], subunit: CENT },
+    // CLDR gives these neuter nouns a masculine adjective in the plural.
+    GEL: { unit: ['gruzínské lari', 'gruzínská lari', 'gruzínských lari'] },
+    KZT: { unit: ['kazašské tenge', 'kazašská tenge', 'kazašských tenge'] },
+    // CLDR calls the dirham "dinár".
+    MAD: { unit: ['marocký dirham', 'marocké dirhamy', 'marockých dirhamů'] },
   },
 };

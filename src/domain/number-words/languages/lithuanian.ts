@@ -20,7 +20,12 @@ export const lithuanian: Grammar = {
       subunit: ['pensas', 'pensai', 'pensų'],
     },
     USD: { unit: ['JAV doleris', 'JAV doleriai', 'JAV dolerių'], subunit: CENT },
-    // CLDR has a wrong plural for this one.
+    // CLDR has wrong plurals for these.
+    LSL: { unit: ['Lesoto lotis', 'Lesoto ločiai', 'Lesoto ločių'] },
     SVC: { unit: ['Salvadoro kolonas', 'Salvadoro kolonai', 'Salvadoro kolonų'] },
+    ZWG: { unit: ['Zimbabvės auksinis', 'Zimbabvės auksiniai', 'Zimbabvės auksinių'] },
+    // CLDR misspells these countries as "Surimano" and "Tongo".
+    SRD: { unit: ['Surinamo doleris', 'Surinamo doleriai', 'Surinamo dolerių'] },
+    TOP: { unit: ['Tongos paanga', 'Tongos paangos', 'Tongos paangų'] },
   },
 };

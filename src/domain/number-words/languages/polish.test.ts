@@ -20,6 +20,8 @@ test.each([
     'miliard dwie korony szwedzkie',
   ],
   ['the plural of SVC is corrected', '5', 'SVC', 'pięć colonów salwadorskich'],
+  ['the gender of PAB is corrected', '1', 'PAB', 'jedna balboa panamska'],
+  ['the gender of WST is corrected', '1', 'WST', 'jedna tala samoańska'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'pl', currency)).toBe(expected);
 });

@@ -26,5 +26,8 @@ export const polish: Grammar = {
     USD: { unit: ['dolar', 'dolary', 'dolarów'], subunit: CENT },
     // CLDR has a wrong plural for this one.
     SVC: { unit: ['colon salwadorski', 'colony salwadorskie', 'colonów salwadorskich'] },
+    // In CLDR's singular, the adjective does not agree with the feminine numeral.
+    PAB: { unit: ['balboa panamska', 'balboa panamskie', 'balboa panamskich'] },
+    WST: { unit: ['tala samoańska', 'tala samoańskie', 'tala samoańskich'] },
   },
 };

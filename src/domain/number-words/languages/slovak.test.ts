@@ -16,6 +16,7 @@ test.each([
   ['1 agrees with a neuter noun', '1', 'EUR', 'jedno euro'],
   ['2 agrees with each noun', '2.02', 'EUR', 'dve eurá a dva centy'],
   ['a compound does not agree', '22', 'GBP', 'dvadsaťdva libier'],
+  ['the plural of DOP is corrected', '5', 'DOP', 'päť dominikánskych pesos'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'sk', currency)).toBe(expected);
 });

@@ -37,5 +37,7 @@ export const slovak: Grammar = {
     EUR: { unit: ['euro', 'eurá', 'eur'], subunit: CENT },
     GBP: { unit: ['libra', 'libry', 'libier'], subunit: ['penca', 'pence', 'pencí'] },
     USD: { unit: ['dolár', 'doláre', 'dolárov'], subunit: CENT },
+    // CLDR has a wrong plural for this one.
+    DOP: { unit: ['dominikánske peso', 'dominikánske pesos', 'dominikánskych pesos'] },
   },
 };

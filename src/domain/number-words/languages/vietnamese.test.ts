@@ -10,9 +10,10 @@ test.each([
   expect(spellNumber(value, 'vi')).toBe(expected);
 });
 
-test.each([['the dong follows the number', '2000000', 'VND', 'hai triệu đồng']])(
-  'in an amount, %s',
-  (_name, value, currency, expected) => {
-    expect(spellAmount(value, 'vi', currency)).toBe(expected);
-  },
-);
+test.each([
+  ['the dong follows the number', '2000000', 'VND', 'hai triệu đồng'],
+  ['a CLDR name starts in lower case', '2', 'INR', 'hai rupee Ấn Độ'],
+  ['both syllables of Thụy Sĩ are capitalized', '2', 'CHF', 'hai franc Thụy Sĩ'],
+])('in an amount, %s', (_name, value, currency, expected) => {
+  expect(spellAmount(value, 'vi', currency)).toBe(expected);
+});

@@ -1,6 +1,7 @@
 import { loadSpelloutRules } from '../../cldr/loadSpelloutRules';
 import { spellDecimalsAsInteger } from '../decimalSpellers';
 import type { Grammar } from '../Grammar';
+import { decapitalizeName } from '../letterCase';
 import { createRuleFormatter } from '../rbnf/createRuleFormatter';
 
 export const vietnamese: Grammar = {
@@ -9,7 +10,9 @@ export const vietnamese: Grammar = {
   spellDecimal: spellDecimalsAsInteger(' phẩy '),
   conjunction: ' và ',
   spellCheque: (words, { subunitCount }) => (subunitCount === 0n ? `${words} chẵn` : words),
+  adaptCldrName: decapitalizeName,
   currencies: {
+    CHF: { unit: ['franc Thụy Sĩ'] },
     EUR: { unit: ['euro'], subunit: ['xu'] },
     GBP: { unit: ['bảng Anh'], subunit: ['xu'] },
     USD: { unit: ['đô la Mỹ'], subunit: ['xu'] },

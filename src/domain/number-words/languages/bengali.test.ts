@@ -10,9 +10,13 @@ test.each([
   expect(spellNumber(value, 'bn')).toBe(expected);
 });
 
-test.each([['the subunit follows without a conjunction', '2.5', 'BDT', 'দুই টাকা পঞ্চাশ পয়সা']])(
-  'in an amount, %s',
-  (_name, value, currency, expected) => {
-    expect(spellAmount(value, 'bn', currency)).toBe(expected);
-  },
-);
+test.each([
+  ['the subunit follows without a conjunction', '2.5', 'BDT', 'দুই টাকা পঞ্চাশ পয়সা'],
+  ['the plural of DKK is corrected', '5', 'DKK', 'পাঁচ ড্যানিশ ক্রোন'],
+  ['the plural of ISK is corrected', '5', 'ISK', 'পাঁচ আইসল্যান্ডীয় ক্রোনা'],
+  ['MUR names Mauritius', '5', 'MUR', 'পাঁচ মরিশাস রুপি'],
+  ['XAF has no brackets', '5', 'XAF', 'পাঁচ মধ্য আফ্রিকান সিএফএ ফ্র্যাঙ্ক'],
+  ['XOF has no brackets', '5', 'XOF', 'পাঁচ পশ্চিম আফ্রিকান সিএফএ ফ্র্যাঙ্ক'],
+])('in an amount, %s', (_name, value, currency, expected) => {
+  expect(spellAmount(value, 'bn', currency)).toBe(expected);
+});

@@ -15,6 +15,10 @@ test.each([
   ['21 takes the singular', '21.05', 'EUR', 'dvadeset jedan euro i pet centi'],
   ['2 agrees with a feminine noun', '2', 'BAM', 'dvije konvertibilne marke'],
   ['the plural of SLE is corrected', '5', 'SLE', 'pet sijeraleonskih leona'],
+  ['the plural of GHS is corrected', '5', 'GHS', 'pet ganskih cedija'],
+  ['the plural of SZL is corrected', '5', 'SZL', 'pet svazi lilangenija'],
+  ['the plural of TJS is corrected', '5', 'TJS', 'pet tadžikistanskih somonija'],
+  ['the plural of UYU is corrected', '5', 'UYU', 'pet urugvajskih peza'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'hr', currency)).toBe(expected);
 });

@@ -40,7 +40,11 @@ export const croatian: Grammar = {
     EUR: { unit: ['euro', 'eura'], subunit: CENT },
     GBP: { unit: ['funta', 'funte', 'funti'], subunit: ['peni', 'penija'] },
     USD: { unit: ['dolar', 'dolara'], subunit: CENT },
-    // CLDR has a wrong plural for this one.
+    // CLDR has a wrong plural for these.
+    GHS: { unit: ['ganski cedi', 'ganska cedija', 'ganskih cedija'] },
     SLE: { unit: ['sijeraleonski leon', 'sijeraleonska leona', 'sijeraleonskih leona'] },
+    SZL: { unit: ['svazi lilangeni', 'svazi lilangenija'] },
+    TJS: { unit: ['tadžikistanski somoni', 'tadžikistanska somonija', 'tadžikistanskih somonija'] },
+    UYU: { unit: ['urugvajski pezo', 'urugvajska peza', 'urugvajskih peza'] },
   },
 };

@@ -12,6 +12,11 @@ test.each([
 test.each([
   ['1 takes the singular', '1.01', 'INR', 'एक रुपया और एक पैसा'],
   ['other counts take the plural', '2.5', 'INR', 'दो रुपये और पचास पैसे'],
+  ['the spelling of KZT is corrected', '5', 'KZT', 'पाँच कज़ाखिस्तानी तेंगे'],
+  ['MUR has a plural', '5', 'MUR', 'पाँच मॉरिशियन रुपये'],
+  ['SCR has a plural', '5', 'SCR', 'पाँच सेशेल्सियाई रुपये'],
+  ['the spelling of SEK is corrected', '5', 'SEK', 'पाँच स्वीडिश क्रोना'],
+  ['XPF has no brackets', '5', 'XPF', 'पाँच CFP फ़्रैंक'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'hi', currency)).toBe(expected);
 });

@@ -11,6 +11,7 @@ test.each([
 test.each([
   ['nouns stay singular', '2.5', 'IDR', 'dua rupiah lima puluh sen'],
   ['a CLDR name starts in lower case', '2', 'THB', 'dua baht Thailand'],
+  ['the spelling of SVC is corrected', '5', 'SVC', 'lima colon El Salvador'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'id', currency)).toBe(expected);
 });

@@ -5,8 +5,12 @@ import { decapitalizeName } from '../letterCase';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
 const CORRECTIONS: RuleLayer = {
-  // CLDR's "sejuta" is informal, and reads badly after a larger scale word.
-  cardinal: { 1e6: '<< juta[ >>]' },
+  cardinal: {
+    // CLDR's "kosong" is the spoken name of the digit. The written number is "sifar".
+    0: 'sifar',
+    // CLDR's "sejuta" is informal, and reads badly after a larger scale word.
+    1e6: '<< juta[ >>]',
+  },
 };
 
 export const malay: Grammar = {
@@ -25,5 +29,7 @@ export const malay: Grammar = {
     // CLDR has no name for SVC in this language.
     SVC: { unit: ['colón El Salvador'] },
     USD: { unit: ['dolar AS'], subunit: ['sen'] },
+    // CLDR misspells the country of KGS.
+    KGS: { unit: ['som Kyrgyzstan'] },
   },
 };

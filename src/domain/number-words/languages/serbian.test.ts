@@ -16,6 +16,12 @@ test.each([
   ['2 agrees with each noun', '2.02', 'RSD', 'dva dinara i dve pare'],
   ['the plural of UAH is corrected', '5', 'UAH', 'pet ukrajinskih grivni'],
   ['the plural of XCG is corrected', '5', 'XCG', 'pet karipskih guldena'],
+  ['the plural of AFN is corrected', '5', 'AFN', 'pet avganistanskih avganija'],
+  ['the plural of AMD is corrected', '5', 'AMD', 'pet jermenskih drama'],
+  ['the plural of GMD is corrected', '2', 'GMD', 'dva gambijska dalasija'],
+  ['the plural of JMD is corrected', '5', 'JMD', 'pet jamajčanskih dolara'],
+  ['the plural of XCD is corrected', '5', 'XCD', 'pet istočnokaripskih dolara'],
+  ['the plural of ZWG is corrected', '5', 'ZWG', 'pet zimbabveanskih zlata'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'sr', currency)).toBe(expected);
 });

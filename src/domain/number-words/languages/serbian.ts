@@ -42,7 +42,13 @@ export const serbian: Grammar = {
     RSD: { unit: ['dinar', 'dinara'], subunit: ['para', 'pare', 'para'] },
     USD: { unit: ['dolar', 'dolara'], subunit: CENT },
     // CLDR has a wrong plural for these.
+    AFN: { unit: ['avganistanski avgani', 'avganistanska avganija', 'avganistanskih avganija'] },
+    AMD: { unit: ['jermenski dram', 'jermenska drama', 'jermenskih drama'] },
+    GMD: { unit: ['gambijski dalasi', 'gambijska dalasija', 'gambijskih dalasija'] },
+    JMD: { unit: ['jamajčanski dolar', 'jamajčanska dolara', 'jamajčanskih dolara'] },
     UAH: { unit: ['ukrajinska grivna', 'ukrajinske grivne', 'ukrajinskih grivni'] },
+    XCD: { unit: ['istočnokaripski dolar', 'istočnokaripska dolara', 'istočnokaripskih dolara'] },
     XCG: { unit: ['karipski gulden', 'karipska guldena', 'karipskih guldena'] },
+    ZWG: { unit: ['zimbabveansko zlato', 'zimbabveanska zlata', 'zimbabveanskih zlata'] },
   },
 };

@@ -2,15 +2,17 @@ import { isRightToLeft } from '../src/domain/languages/Language';
 import { resolveLanguage } from '../src/domain/languages/resolveLanguage';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { createMemoryDatabase } from '../test/fakes/createMemoryDatabase';
-import { createNumberWordsStandIns } from './groups/createNumberWordsStandIns';
-import { createBackupStandIns } from './groups/createBackupStandIns';
-import { createDateTimeStandIns } from './groups/createDateTimeStandIns';
-import { createOnlineStandIns } from './groups/createOnlineStandIns';
+import { FakeCamera } from '../test/fakes/FakeCamera';
+import { FakeGallery } from '../test/fakes/FakeGallery';
 import type { Preview } from './scenarios/Scenario';
 import { SCENARIOS } from './scenarios/scenarios';
 import { browserClipboard } from './stand-ins/browserClipboard';
+import { browserDateTimePicker } from './stand-ins/browserDateTimePicker';
 import { browserPdfPrinter } from './stand-ins/browserPdfPrinter';
 import { browserShareSheet } from './stand-ins/browserShareSheet';
+import { browserTextFiles } from './stand-ins/browserTextFiles';
+import { createSampleReceipt } from './stand-ins/createSampleReceipt';
+import { showNotificationsAsBanners } from './stand-ins/showNotificationsAsBanners';
 
 /**
  * Builds the preview's services. `?language=de` sets the device language, and `?scenario=a,b`
@@ -31,17 +33,19 @@ export async function createPreview(parameters: URLSearchParams): Promise<Previe
     fakes.appLifecycle.emitState(document.hidden ? 'background' : 'foreground'),
   );
 
+  const camera = new FakeCamera(createSampleReceipt().photo);
   const preview: Preview = {
     fakes,
     services: {
       ...fakes,
       clipboard: browserClipboard,
+      dateTimePicker: browserDateTimePicker,
+      gallery: new FakeGallery(camera.photo),
+      loadCamera: () => camera,
+      notificationScheduler: showNotificationsAsBanners(fakes.notificationScheduler),
       pdfPrinter: browserPdfPrinter,
       shareSheet: browserShareSheet,
-      ...createNumberWordsStandIns(fakes),
-      ...createBackupStandIns(fakes),
-      ...createDateTimeStandIns(fakes),
-      ...createOnlineStandIns(fakes),
+      textFiles: browserTextFiles,
     },
   };
   for (const name of parameters.get('scenario')?.split(',') ?? []) {

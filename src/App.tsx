@@ -3,14 +3,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AdsProvider } from './common/ads/AdsContext';
 import { DatabaseContext } from './common/database/DatabaseContext';
+import { FeatureFlagsProvider } from './common/feature-flags/FeatureFlagsContext';
 import { DeviceLocaleProvider, useDeviceLocale } from './common/settings/DeviceLocaleContext';
 import { PreferenceStoreContext } from './common/settings/PreferenceStore';
 import { SettingsProvider, useSettings } from './common/settings/SettingsContext';
 import { AppearanceProvider } from './common/startup/AppearanceProvider';
 import { DatabaseFailureScreen } from './common/startup/DatabaseFailureScreen';
 import { ErrorBoundary } from './common/startup/ErrorBoundary';
-import { OnlineProviders } from './common/startup/OnlineProviders';
 import { useStoredState } from './common/startup/useStoredState';
 import { resolveLanguage } from './domain/languages/resolveLanguage';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -24,9 +25,11 @@ function MainContent() {
     <AppearanceProvider theme={theme} uiLanguage={uiLanguage}>
       <ErrorBoundary>
         <ToastProvider>
-          <OnlineProviders>
-            <RootNavigator />
-          </OnlineProviders>
+          <FeatureFlagsProvider>
+            <AdsProvider>
+              <RootNavigator />
+            </AdsProvider>
+          </FeatureFlagsProvider>
         </ToastProvider>
       </ErrorBoundary>
     </AppearanceProvider>

@@ -1,9 +1,10 @@
 import { Database, type DatabaseAdapter } from '@nozbe/watermelondb';
 
 import { HistoryEntryModel } from './history/HistoryEntryModel';
+import { InvoiceLineModel } from './invoices/InvoiceLineModel';
+import { InvoiceModel } from './invoices/InvoiceModel';
 import { PreferenceModel } from './preferences/PreferenceModel';
-import { INVOICE_MODELS } from './invoices/invoiceTables';
-import { REMINDER_MODELS } from './reminders/reminderTables';
+import { ReminderModel } from './reminders/ReminderModel';
 import { SettingsModel } from './settings/SettingsModel';
 
 export function createDatabase(adapter: DatabaseAdapter): Database {
@@ -13,8 +14,9 @@ export function createDatabase(adapter: DatabaseAdapter): Database {
       HistoryEntryModel,
       PreferenceModel,
       SettingsModel,
-      ...INVOICE_MODELS,
-      ...REMINDER_MODELS,
+      InvoiceModel,
+      InvoiceLineModel,
+      ReminderModel,
     ],
   });
 }

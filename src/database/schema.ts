@@ -1,9 +1,10 @@
 import { appSchema } from '@nozbe/watermelondb';
 
 import { historyEntryTable } from './history/HistoryEntryModel';
+import { invoiceLineTable } from './invoices/InvoiceLineModel';
+import { invoiceTable } from './invoices/InvoiceModel';
 import { preferenceTable } from './preferences/PreferenceModel';
-import { INVOICE_TABLES } from './invoices/invoiceTables';
-import { REMINDER_TABLES } from './reminders/reminderTables';
+import { reminderTable } from './reminders/ReminderModel';
 import { settingsTable } from './settings/SettingsModel';
 
 /** A change to a released table needs a higher `version` and a step in `migrations.ts`. */
@@ -13,7 +14,8 @@ export const schema = appSchema({
     historyEntryTable,
     preferenceTable,
     settingsTable,
-    ...INVOICE_TABLES,
-    ...REMINDER_TABLES,
+    invoiceTable,
+    invoiceLineTable,
+    reminderTable,
   ],
 });

@@ -12,7 +12,7 @@ const LOADERS: Record<Language, () => Translations> = {
   da: () => require('./locales/da.json'),
   de: () => require('./locales/de.json'),
   el: () => require('./locales/el.json'),
-  en: () => ({ ...require('./locales/en.json'), ...require('./locales/en/recognition.json') }),
+  en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
   fa: () => require('./locales/fa.json'),
   fi: () => require('./locales/fi.json'),

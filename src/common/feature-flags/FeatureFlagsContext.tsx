@@ -20,7 +20,7 @@ import bundledFlags from './bundledFlags.json';
 type FeatureFlags = Required<FlagOverrides>;
 
 const CACHED_OVERRIDES = definePreference({
-  key: 'featureFlags.overrides',
+  key: 'app.featureFlagOverrides',
   schema: flagOverridesSchema,
   defaultValue: {},
 });

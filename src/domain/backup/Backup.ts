@@ -20,11 +20,11 @@ export interface Backup {
   reminders: Omit<Reminder, 'notificationId'>[];
 }
 
-/** Preferences with these key prefixes hold the state of one installation, not a user's choice. */
-const INSTALLATION_KEY_PREFIXES = ['app.', 'featureFlags.', 'date.hasOpenedExactAlarmSettings'];
+/** Preferences with this key prefix hold the state of one installation, not a user's choice. */
+const INSTALLATION_KEY_PREFIX = 'app.';
 
 export function isPortablePreference({ key }: { key: string }): boolean {
-  return !INSTALLATION_KEY_PREFIXES.some((prefix) => key.startsWith(prefix));
+  return !key.startsWith(INSTALLATION_KEY_PREFIX);
 }
 
 export function serializeBackup(backup: Backup): string {

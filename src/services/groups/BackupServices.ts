@@ -1,5 +1,0 @@
-import type { TextFiles } from '../TextFiles';
-
-export interface BackupServices {
-  textFiles: TextFiles;
-}

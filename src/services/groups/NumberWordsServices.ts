@@ -1,5 +1,0 @@
-import type { SpeechSynthesizer } from '../SpeechSynthesizer';
-
-export interface NumberWordsServices {
-  speechSynthesizer: SpeechSynthesizer;
-}

@@ -13,8 +13,8 @@ import {
 } from '../../domain/numbers/validateNumberInput';
 import type { Formatters } from '../formatting/createFormatters';
 import { useFormatters } from '../formatting/useFormatters';
+import { formatRoundingHint } from './formatRoundingHint';
 
-const MAX_HINT_DIGITS = 20;
 const LEADING_MINUS = /^\s*[-−]/;
 
 export interface NumberField {
@@ -50,7 +50,7 @@ function createContent(
   if (decimal.decimalPlaces() > maxFractionDigits) {
     return {
       text: formatPlainNumber(decimal.toDecimalPlaces(maxFractionDigits).toFixed(), numberFormat),
-      unroundedValue: decimal.toSignificantDigits(MAX_HINT_DIGITS).toString(),
+      unroundedValue: value,
     };
   }
   return { text: formatPlainNumber(/e/i.test(value) ? decimal.toFixed() : value, numberFormat) };
@@ -60,8 +60,9 @@ function createField(
   { text, unroundedValue }: FieldContent,
   setContent: (content: FieldContent) => void,
   rules: NumberRules,
-  { t, numberFormat, formatMath, formatNumber }: Formatters & { t: TFunction },
+  context: Formatters & { t: TFunction },
 ): NumberField {
+  const { t, numberFormat, formatMath } = context;
   const { maxFractionDigits = DEFAULT_MAX_FRACTION_DIGITS } = rules;
   const decimalSeparator = getDecimalSeparator(numberFormat);
   const result = validateNumberInput(text, decimalSeparator, rules);
@@ -78,7 +79,7 @@ function createField(
 
   function getHint() {
     if (unroundedValue !== undefined) {
-      return t('numberInput.roundedFrom', { value: formatNumber(unroundedValue) });
+      return formatRoundingHint(unroundedValue, context);
     }
     if (result.status === 'ok' && isAmbiguousGrouping(text, decimalSeparator)) {
       return t('numberInput.readAs', { value: formatMath(result.value) });

@@ -56,6 +56,12 @@ test('the Unit Converter receives a value', async () => {
   expect(readValue('Value')).toBe('1,250.75');
 });
 
+test('the Unit Converter says that it rounded a value', async () => {
+  await sendCalculatorResult('2/3', 'Unit Converter');
+
+  expect(screen.getByText('Rounded from 0.66666666666666666667')).toBeOnTheScreen();
+});
+
 test('the Calculator receives more digits than it displays', async () => {
   await sendOneThird('Calculator');
 
@@ -86,4 +92,13 @@ test('Back returns to the Calculator tab with its expression', async () => {
   await pressButton('Back');
 
   expect(readValue('Expression')).toBe('12 × 4 + 5');
+});
+
+test('a scanned amount reaches the Calculator with no typing', async () => {
+  await renderApp();
+  await pressButtons('Number to Words', 'Scan', 'Gallery', '1,250.75');
+
+  await pressButtons('Send to', 'Calculator');
+
+  expect(readValue('Expression')).toBe('1,250.75');
 });

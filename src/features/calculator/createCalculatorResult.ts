@@ -8,11 +8,8 @@ import {
 import { evaluateExpression } from '../../domain/expression/evaluateExpression';
 import { formatExpression } from '../../domain/expression/formatExpression';
 import type { Real } from '../../domain/expression/real/Real';
+import { usesAngles } from '../../domain/expression/usesAngles';
 import type { ReportRow } from '../../domain/report/Report';
-
-export function usesAngles(expression: string): boolean {
-  return /sin|cos|tan/.test(expression);
-}
 
 export function createCalculation(
   { expression, angleMode, mode, answerSteps }: ToolInputs<'calc'>,

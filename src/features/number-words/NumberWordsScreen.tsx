@@ -6,6 +6,7 @@ import { getNumberInputProps } from '../../common/number-input/getNumberInputPro
 import { SignButton } from '../../common/number-input/SignButton';
 import { useNumberField } from '../../common/number-input/useNumberField';
 import { useNumberRecognition } from '../../common/recognition/useNumberRecognition';
+import { SendToButton } from '../../common/result-actions/SendToButton';
 import type { StackScreenProps } from '../../common/routes/routes';
 import { getMinorUnitDigits } from '../../domain/money/currencies';
 import { MAX_SPELLED_FRACTION_DIGITS } from '../../domain/number-words/spellNumber';
@@ -45,6 +46,7 @@ export function NumberWordsScreen({ route: { params } }: StackScreenProps<'words
       headerActions={
         <>
           <SignButton field={field} fieldLabel={t('numberWords.number')} />
+          <SendToButton result={result} />
           <ResetButton onPress={() => field.setValue(null)} />
         </>
       }

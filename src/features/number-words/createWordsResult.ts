@@ -24,6 +24,7 @@ export function createWordsResult(
   });
   return {
     copyText: words,
+    numericValue: inputs.value,
     calculation: { tool: 'words', inputs, result: words },
     createReport: () => ({
       title: t('tools.words'),

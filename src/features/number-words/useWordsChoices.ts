@@ -8,7 +8,8 @@ import {
 import { useDeviceLocale } from '../../common/settings/DeviceLocaleContext';
 import { useSettings } from '../../common/settings/SettingsContext';
 import { definePreference, usePreference } from '../../common/settings/usePreference';
-import { WORDS_LANGUAGES, type WordsLanguage } from '../../domain/languages/Language';
+import { getRegionalLanguage } from '../../domain/languages/getRegionalLanguage';
+import type { WordsLanguage } from '../../domain/languages/Language';
 import { listStyles } from '../../domain/number-words/listStyles';
 import type { WordsStyle } from '../../domain/number-words/WordsStyle';
 import { currencySchema, wordsLanguageSchema } from '../../domain/schemas';
@@ -50,7 +51,7 @@ export function useWordsChoices(
   const { regionCode } = useDeviceLocale();
   const [rememberedChoices, rememberChoices] = usePreference(CHOICES_PREFERENCE);
   const [choices, setChoices] = useState<WordsChoices>(() => ({
-    language: WORDS_LANGUAGES.find((tag) => tag === `${uiLanguage}-${regionCode}`) ?? uiLanguage,
+    language: getRegionalLanguage(uiLanguage, regionCode),
     isCurrencyMode: false,
     currency: defaultCurrency,
     style: 'lower',

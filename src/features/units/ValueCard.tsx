@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
+import { formatRoundingHint } from '../../common/number-input/formatRoundingHint';
 import { formatUnitDefinition } from '../../common/units/formatUnitDefinition';
 import { UnitButton } from '../../common/units/UnitButton';
 import { useUnitNames } from '../../common/units/useUnitNames';
@@ -34,10 +35,16 @@ export function ValueCard({
   const { colors } = useTheme();
   const formatters = useFormatters();
   const { getUnitName } = useUnitNames();
-  const note =
-    value !== undefined && hasArithmetic(input.expression)
+
+  function getNote() {
+    if (input.unroundedValue !== undefined) {
+      return formatRoundingHint(input.unroundedValue, { ...formatters, t });
+    }
+    return value !== undefined && hasArithmetic(input.expression)
       ? formatters.formatMath(`= ${formatters.formatNumber(value)}`)
       : formatUnitDefinition(unitId, formatters);
+  }
+
   return (
     <Card style={[styles.card, { borderColor: hasError ? colors.danger : colors.primary }]}>
       <View style={styles.labelLine}>
@@ -45,7 +52,7 @@ export function ValueCard({
           {getUnitName(unitId)}
         </Text>
         <Text variant="caption" color="textMuted" style={styles.label}>
-          {note}
+          {getNote()}
         </Text>
       </View>
       <View style={styles.valueLine}>

@@ -10,6 +10,8 @@ export interface KeypadInput {
   expression: string;
   /** The next digit replaces the expression. */
   isSelected: boolean;
+  /** The received or pasted value, when it had more digits than the keypad accepts. */
+  unroundedValue?: string;
 }
 
 /** What the converter opens with. */
@@ -31,8 +33,14 @@ export function roundToInputDigits(value: Decimal): string {
 
 /** Returns the selected input that holds the decimal string `value`. */
 export function createKeypadInput(value: string): KeypadInput {
-  const expression = roundToInputDigits(new Decimal(value)).replace(/^-/, '−').replace(/e\+?/, 'E');
-  return { expression, isSelected: true };
+  const decimal = new Decimal(value);
+  const roundedValue = roundToInputDigits(decimal);
+  const expression = roundedValue.replace(/^-/, '−').replace(/e\+?/, 'E');
+  return {
+    expression,
+    isSelected: true,
+    unroundedValue: decimal.equals(roundedValue) ? undefined : value,
+  };
 }
 
 export function hasArithmetic(expression: string): boolean {

@@ -5,9 +5,15 @@
 
 #phone {
   width: 100%;
-  max-width: var(--phone-width, 430px);
   overflow: clip;
   scrollbar-width: none;
+}
+
+/* A portrait window keeps its own width, which is how to see the tablet layout. */
+@media (orientation: landscape) {
+  #phone {
+    max-width: 430px;
+  }
 }
 
 #phone * {

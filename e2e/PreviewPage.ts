@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { isRightToLeft } from '../src/domain/languages/Language';
 import { createI18n } from '../src/i18n/createI18n';
 
 /** Raised by a failure scenario, and by Reanimated because the tests turn on Reduce Motion. */
@@ -51,6 +52,17 @@ export class PreviewPage {
     await this.pressButton(rowName);
     await this.enterText(this.t('common.search'), optionName);
     await this.selectOption(optionName);
+  }
+
+  /** Drags `row` toward the start edge. */
+  async swipeRow(row) {
+    await row.hover();
+    const { x, y, width, height } = await row.boundingBox();
+    await this.page.mouse.down();
+    await this.page.mouse.move(isRightToLeft(this.language) ? x + width : x, y + height / 2, {
+      steps: 10,
+    });
+    await this.page.mouse.up();
   }
 
   async openTool(tool, scenario) {

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface SwipeAction {
   label: string;
@@ -15,8 +15,8 @@ export interface SwipeAction {
 }
 
 export type RowAccessibilityProps = Pick<
-  AccessibilityProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  TouchableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
 >;
 
 interface SwipeableRowProps {
@@ -28,13 +28,14 @@ interface SwipeableRowProps {
 /** Reveals `actions` on a swipe toward the start edge. In a recycled list, key it by row ID. */
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
   const { colors, isRightToLeft } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
 
   const renderActions = (
     _progress: unknown,
     _translation: unknown,
     swipeable: SwipeableMethods,
   ) => (
-    <View aria-hidden style={styles.actions}>
+    <View aria-hidden={!isOpen} style={styles.actions}>
       {actions.map(({ label, icon, color, onPress }) => (
         <Touchable
           key={label}
@@ -62,13 +63,15 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
 
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       overshootLeft={false}
       overshootRight={false}
       renderLeftActions={isRightToLeft ? renderActions : undefined}
       renderRightActions={isRightToLeft ? undefined : renderActions}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children(accessibilityProps)}
+      {children({ ...accessibilityProps, disabled: isOpen })}
     </Swipeable>
   );
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { addHistoryEntry } from '../../database/history/historyOperations';
 import type { Result } from '../../domain/Result';
-import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { useServices } from '../../services/ServicesContext';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
 import { useFormatters } from '../formatting/useFormatters';
-import { loadToolHistory, type Calculation } from './loadToolHistory';
+import { createHistoryEntry } from './createHistoryEntry';
+import type { Calculation } from './loadToolHistory';
 
 /** Returns `saveCalculation`, which adds a history entry and reports a failed write. */
 export function useSaveCalculation(): (
@@ -18,13 +18,8 @@ export function useSaveCalculation(): (
   const formatters = useFormatters();
   const runWrite = useDatabaseWrite();
   return useCallback(
-    ({ tool, inputs, result }) => {
-      const { title, subtitle } = loadToolHistory(tool).createSummary(inputs, result, {
-        ...formatters,
-        t,
-      });
-      const searchText = normalizeSearchText(`${title} ${subtitle}`);
-      const entry = { tool, inputs, result, searchText, createdAt: clock.getTimestamp() };
+    (calculation) => {
+      const entry = createHistoryEntry(calculation, clock.getTimestamp(), { ...formatters, t });
       return runWrite((database) => addHistoryEntry(database, entry));
     },
     [clock, formatters, runWrite, t],

@@ -13,8 +13,8 @@ import { GUTTER, RADII, TRANSITION_DURATION_MS } from '../theme/metrics';
 import { ResultThemeProvider } from '../theme/ThemeContext';
 import { Touchable } from '../Touchable';
 
-/** Clears the tab bar, a screen footer and the keyboard toolbar. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar with its ad, a screen footer and the keyboard toolbar. */
+const BOTTOM_OFFSET = 120;
 
 export interface Toast {
   message: string;

@@ -1,4 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Translations } from './src/i18n/loadTranslations';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.example.multitoolcalculator';
 
@@ -12,6 +16,20 @@ const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((s
   weight: parseInt(style, 10),
 }));
 
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+const LANGUAGES = readdirSync(LOCALES_DIRECTORY).map((fileName) =>
+  path.basename(fileName, '.json'),
+);
+
+function readPermissionTexts(language: string) {
+  const { permissions }: Translations = require(path.join(LOCALES_DIRECTORY, `${language}.json`));
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    NSMicrophoneUsageDescription: permissions.microphone,
+    NSPhotoLibraryUsageDescription: permissions.photoLibrary,
+  };
+}
+
 const config: ExpoConfig = {
   name: 'Multi Tool',
   slug: 'multi-tool-calculator',
@@ -23,10 +41,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: {
-      NSCameraUsageDescription: 'The camera takes a photo of the numbers that you want to scan.',
-      NSPhotoLibraryUsageDescription: 'Choose a photo to scan the numbers in it.',
-    },
+    infoPlist: readPermissionTexts('en'),
   },
   android: {
     package: APPLICATION_ID,
@@ -37,6 +52,12 @@ const config: ExpoConfig = {
     },
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
   },
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language === 'sr' ? 'sr-Latn' : language,
+      { ios: readPermissionTexts(language) },
+    ]),
+  ),
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -60,13 +81,17 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       {
-        microphonePermission: 'The microphone records the number or sum that you say.',
+        microphonePermission: readPermissionTexts('en').NSMicrophoneUsageDescription,
         enableBackgroundPlayback: false,
       },
     ],
     [
       'react-native-google-mobile-ads',
-      { androidAppId: ADMOB_ANDROID_APP_ID, iosAppId: ADMOB_IOS_APP_ID },
+      {
+        androidAppId: ADMOB_ANDROID_APP_ID,
+        iosAppId: ADMOB_IOS_APP_ID,
+        delayAppMeasurementInit: true,
+      },
     ],
   ],
 };

@@ -11,6 +11,7 @@ test.each([
 test.each([
   ['1 agrees with a common noun', '1', 'DKK', 'en krone'],
   ['1 agrees with a neuter noun', '1', 'GBP', 'et pund'],
+  ['1 agrees with a neuter noun that starts the name', '1', 'SHP', 'et pund fra Saint Helena'],
   ['"tusind" keeps its form before a noun', '2100', 'DKK', 'to tusind ethundrede kroner'],
   ['a million keeps "en" before a noun', '1000000', 'DKK', 'en million kroner'],
 ])('in an amount, %s', (_name, value, currency, expected) => {

@@ -19,7 +19,7 @@ const CORRECTIONS: RuleLayer = {
 
 export const danish: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('da'), CORRECTIONS]),
-  genders: { neuter: /pund$/, common: /./ },
+  genders: { neuter: /pund( |$)/, common: /./ },
   minusPrefix: 'minus ',
   spellDecimal: spellDecimalsAsInteger(' komma '),
   conjunction: ' og ',

@@ -3,10 +3,24 @@ import { spellDecimalsAsInteger } from '../decimalSpellers';
 import type { Grammar } from '../Grammar';
 import { createRuleFormatter, type RuleLayer } from '../rbnf/createRuleFormatter';
 
-// CLDR omits "ett", which makes 1,100 "tusen hundre".
+/** CLDR omits "ett", which makes 1,100 "tusen hundre", and the "og" of "én million og én". */
+function createScaleRules(remainderRuleSet: string) {
+  const remainder = `[ >%${remainderRuleSet}>]`;
+  return {
+    100: 'ett hundre[ og >>]',
+    1e3: `ett tusen${remainder}`,
+    1e6: `én million${remainder}`,
+    2e6: `<%reale< millioner${remainder}`,
+    1e9: `én milliard${remainder}`,
+    2e9: `<%reale< milliarder${remainder}`,
+    1e12: `én billion${remainder}`,
+    2e12: `<%reale< billioner${remainder}`,
+  };
+}
+
 const CORRECTIONS: RuleLayer = {
-  reale: { 100: 'ett hundre[ og >>]', 1e3: 'ett tusen[ >%and-small>]' },
-  neuter: { 100: 'ett hundre[ og >>]', 1e3: 'ett tusen[ >%and-small-n>]' },
+  reale: createScaleRules('and-small'),
+  neuter: createScaleRules('and-small-n'),
 };
 
 export const norwegian: Grammar = {

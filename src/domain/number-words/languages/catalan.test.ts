@@ -13,6 +13,8 @@ test.each([
   ['hundreds agree with a feminine noun', '202', 'GBP', 'dues-centes dues lliures esterlines'],
   ['whole millions take an elided "de"', '1000000', 'EUR', 'un milió d’euros'],
   ['"de" does not elide before a semivowel', '1000000', 'JPY', 'un milió de iens'],
+  ['the plural of PLN is corrected', '5', 'PLN', 'cinc zlotys'],
+  ['the plural of ZWG is corrected', '5', 'ZWG', 'cinc ors de Zimbàbue'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'ca', currency)).toBe(expected);
 });

@@ -15,5 +15,8 @@ export const catalan: Grammar = {
     EUR: { unit: ['euro', 'euros'], subunit: ['cèntim', 'cèntims'] },
     GBP: { unit: ['lliura esterlina', 'lliures esterlines'], subunit: ['penic', 'penics'] },
     USD: { unit: ['dòlar', 'dòlars'], subunit: ['centau', 'centaus'] },
+    // CLDR has a wrong plural for these.
+    PLN: { unit: ['zloty', 'zlotys'] },
+    ZWG: { unit: ['or de Zimbàbue', 'ors de Zimbàbue'] },
   },
 };

@@ -22,6 +22,12 @@ test.each([
   ['whole millions take "de"', '2000000', 'USD', 'deux millions de dollars'],
   ['"de" elides before a vowel', '1000000', 'EUR', 'un million d’euros'],
   ['the plural of KWD is corrected', '5', 'KWD', 'cinq dinars koweïtiens'],
+  ['the plural of AFN is corrected', '5', 'AFN', 'cinq afghanis'],
+  ['the plural of GEL is corrected', '5', 'GEL', 'cinq laris géorgiens'],
+  ['the plural of ZWG is corrected', '5', 'ZWG', 'cinq ors du Zimbabwe'],
+  ['the spelling of BTN is corrected', '1', 'BTN', 'un ngultrum bhoutanais'],
+  ['the spelling of ERN is corrected', '1', 'ERN', 'un nakfa érythréen'],
+  ['"rufiyaa" is feminine', '1', 'MVR', 'une rufiyaa maldivienne'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'fr', currency)).toBe(expected);
 });

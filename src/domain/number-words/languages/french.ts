@@ -34,7 +34,7 @@ const CENTIME: Noun = ['centime', 'centimes'];
 
 export const french: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('fr'), CORRECTIONS]),
-  genders: { feminine: /^(couronne|gourde|hryvnia|livre|pataca|roupie)/ },
+  genders: { feminine: /^(couronne|gourde|hryvnia|livre|pataca|roupie|rufiyaa)/ },
   selectPlural: selectSingularBelowTwo,
   minusPrefix: 'moins ',
   spellDecimal: spellDecimalsAsInteger(' virgule '),
@@ -55,7 +55,13 @@ export const french: Grammar = {
     USD: { unit: ['dollar', 'dollars'], subunit: CENT },
     XAF: { unit: ['franc CFA', 'francs CFA'] },
     XOF: { unit: ['franc CFA', 'francs CFA'] },
-    // CLDR has a wrong plural for this one.
+    // CLDR has a wrong plural for these.
+    AFN: { unit: ['afghani', 'afghanis'] },
+    GEL: { unit: ['lari géorgien', 'laris géorgiens'] },
     KWD: { unit: ['dinar koweïtien', 'dinars koweïtiens'] },
+    ZWG: { unit: ['or du Zimbabwe', 'ors du Zimbabwe'] },
+    // CLDR misspells these as "bouthanais" and "nafka".
+    BTN: { unit: ['ngultrum bhoutanais', 'ngultrums bhoutanais'] },
+    ERN: { unit: ['nakfa érythréen', 'nakfas érythréens'] },
   },
 };

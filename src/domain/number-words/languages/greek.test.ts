@@ -14,6 +14,8 @@ test.each([
   ['3 agrees with a neuter noun', '3.01', 'EUR', 'τρία ευρώ και ένα λεπτό'],
   ['every word agrees with a feminine noun', '1203', 'GBP', 'χίλιες διακόσιες τρεις λίρες Αγγλίας'],
   ['the plural of IDR is corrected', '5', 'IDR', 'πέντε ρουπίες Ινδονησίας'],
+  ['the plural of ZWG is corrected', '5', 'ZWG', 'πέντε χρυσά Ζιμπάμπουε'],
+  ['MKD has the current country name', '5', 'MKD', 'πέντε δηνάρια Βόρειας Μακεδονίας'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'el', currency)).toBe(expected);
 });

@@ -42,7 +42,10 @@ export const greek: Grammar = {
     EUR: { unit: ['ευρώ'], subunit: ['λεπτό', 'λεπτά'] },
     GBP: { unit: ['λίρα Αγγλίας', 'λίρες Αγγλίας'], subunit: ['πένα', 'πένες'] },
     USD: { unit: ['δολάριο', 'δολάρια'], subunit: ['σεντ'] },
-    // CLDR has a wrong plural for this one.
+    // CLDR has a wrong plural for these.
     IDR: { unit: ['ρουπία Ινδονησίας', 'ρουπίες Ινδονησίας'] },
+    ZWG: { unit: ['χρυσό Ζιμπάμπουε', 'χρυσά Ζιμπάμπουε'] },
+    // CLDR has the country's former name, "ΠΓΔΜ".
+    MKD: { unit: ['δηνάριο Βόρειας Μακεδονίας', 'δηνάρια Βόρειας Μακεδονίας'] },
   },
 };

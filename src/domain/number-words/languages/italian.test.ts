@@ -19,6 +19,10 @@ test.each([
   ['a compound does not agree', '21', 'GBP', 'ventuno sterline'],
   ['whole millions take "di"', '1000000', 'EUR', 'un milione di euro'],
   ['the plural of RSD is corrected', '5', 'RSD', 'cinque dinari serbi'],
+  ['the plural of SVC is corrected', '5', 'SVC', 'cinque colón salvadoregni'],
+  ['"kina" is feminine', '1', 'PGK', 'una kina papuana'],
+  ['"lempira" is feminine', '1', 'HNL', 'una lempira honduregna'],
+  ['"naira" is feminine', '1', 'NGN', 'una naira nigeriana'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'it', currency)).toBe(expected);
 });

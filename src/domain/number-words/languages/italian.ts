@@ -23,7 +23,7 @@ const CENTESIMO: Noun = ['centesimo', 'centesimi'];
 export const italian: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('it'), CORRECTIONS]),
   genders: {
-    una: /^(corona|grivnia|lira|pataca|rupia|sterlina)/,
+    una: /^(corona|grivnia|kina|lempira|lira|naira|pataca|rupia|sterlina)/,
     // "Uno" stays whole before y, z, and s with a consonant.
     numbering: /^([yz]|s[^aeiou])/,
     un: /./,
@@ -37,7 +37,8 @@ export const italian: Grammar = {
     EUR: { unit: ['euro'], subunit: CENTESIMO },
     GBP: { unit: ['sterlina', 'sterline'], subunit: ['penny', 'pence'] },
     USD: { unit: ['dollaro', 'dollari'], subunit: CENTESIMO },
-    // CLDR has a wrong plural for this one.
+    // CLDR has a wrong plural for these.
     RSD: { unit: ['dinaro serbo', 'dinari serbi'] },
+    SVC: { unit: ['colón salvadoregno', 'colón salvadoregni'] },
   },
 };

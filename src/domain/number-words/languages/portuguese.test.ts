@@ -15,6 +15,9 @@ test.each([
   ['hundreds agree with a feminine noun', '202', 'GBP', 'duzentas e duas libras esterlinas'],
   ['whole millions take "de"', '2000000', 'BRL', 'dois milhões de reais'],
   ['a CLDR name starts in lower case', '2', 'SEK', 'duas coroas suecas'],
+  ['a loanword with a feminine adjective is feminine', '2', 'NGN', 'duas nairas nigerianas'],
+  ['a loanword with a masculine adjective is masculine', '2', 'ZMW', 'dois kwachas zambianos'],
+  ['the plural of "rial" is "riais"', '2', 'IRR', 'dois riais iranianos'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'pt', currency)).toBe(expected);
 });

@@ -8,14 +8,20 @@ import { createRuleFormatter } from '../rbnf/createRuleFormatter';
 export const CENTIMO: Noun = ['cêntimo', 'cêntimos'];
 const CENTAVO: Noun = ['centavo', 'centavos'];
 
+/** CLDR capitalizes its names, and gives "rial" and "riyal" the Spanish plural in "-ales". */
+function adaptCldrName(name: string): string {
+  return decapitalizeName(name).replace(/^(riy?a)les /, '$1is ');
+}
+
 export const portuguese: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('pt')]),
-  genders: { feminine: /^(coroa|dobra|libra|lira|pataca|rupia)/ },
+  // A loanword has the gender of its adjective: "naira nigeriana", but "kwacha zambiano".
+  genders: { feminine: /^(coroa|dobra|libra|lira|pataca|rupia)|^\S+a \S+a$/ },
   minusPrefix: 'menos ',
   spellDecimal: spellDecimalsAsInteger(' vírgula '),
   conjunction: ' e ',
   joinCount: joinMillionsWith('de '),
-  adaptCldrName: decapitalizeName,
+  adaptCldrName,
   currencies: {
     AOA: { unit: ['kwanza', 'kwanzas'], subunit: CENTIMO },
     BRL: { unit: ['real', 'reais'], subunit: CENTAVO },

@@ -21,6 +21,9 @@ test.each([
   ['100 takes "de"', '100', 'RON', 'o sută de lei'],
   ['101 takes no "de"', '101', 'RON', 'o sută unu lei'],
   ['the plural of TMT is corrected', '5', 'TMT', 'cinci manați turkmeni'],
+  ['the plural of ZMW is corrected', '2', 'ZMW', 'doi kwacha zambieni'],
+  ['a loanword with a feminine adjective is feminine', '2', 'NGN', 'două naire nigeriene'],
+  ['a loanword with a feminine plural is feminine', '2', 'NIO', 'două córdobe oro'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'ro', currency)).toBe(expected);
 });

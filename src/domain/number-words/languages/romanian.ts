@@ -59,7 +59,8 @@ function joinCount(numeral: string, nounForm: string, count: bigint): string {
 
 export const romanian: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('ro'), CORRECTIONS], selectPlural),
-  genders: { feminine: /^\S+(ă|ie)( |$)/ },
+  // A loanword is feminine when its adjective ("naira nigeriană") or its plural ("dobre") is.
+  genders: { feminine: /^\S+(ă|ie)( |$)|^\S+ \S+ă$|^(córdoba|dobra)/ },
   selectPlural,
   minusPrefix: 'minus ',
   spellDecimal: spellDecimalsAsInteger(' virgulă '),
@@ -71,7 +72,8 @@ export const romanian: Grammar = {
     MDL: { unit: ['leu moldovenesc', 'lei moldovenești'], subunit: BAN },
     RON: { unit: ['leu', 'lei'], subunit: BAN },
     USD: { unit: ['dolar', 'dolari'], subunit: CENT },
-    // CLDR has a wrong plural for this one.
+    // CLDR has a wrong plural for these.
     TMT: { unit: ['manat turkmen', 'manați turkmeni'] },
+    ZMW: { unit: ['kwacha zambian', 'kwacha zambieni'] },
   },
 };

@@ -22,6 +22,8 @@ test.each([
     'MXN',
     'un millón cien pesos con cincuenta centavos',
   ],
+  ['the plural of MRU is corrected', '5', 'MRU', 'cinco uguiyas mauritanas'],
+  ['the plural of ZWG is corrected', '5', 'ZWG', 'cinco oros zimbabuenses'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'es', currency)).toBe(expected);
 });

@@ -40,5 +40,8 @@ export const spanish: Grammar = {
     USD: { unit: ['dólar', 'dólares'], subunit: CENTAVO },
     UYU: { unit: ['peso uruguayo', 'pesos uruguayos'], subunit: CENTESIMO },
     VES: { unit: ['bolívar', 'bolívares'], subunit: CENTIMO },
+    // CLDR has a wrong plural for these.
+    MRU: { unit: ['uguiya mauritana', 'uguiyas mauritanas'] },
+    ZWG: { unit: ['oro zimbabuense', 'oros zimbabuenses'] },
   },
 };

@@ -36,6 +36,9 @@ test.each([
   ['a loanword does not inflect', '2', 'EUR', 'اثنان يورو'],
   ['the dual loses its nun before a country name', '2', 'HKD', 'دولارا هونغ كونغ'],
   ['the adjective of the rupee is feminine', '1', 'INR', 'روبية هندية واحدة'],
+  ['101 repeats the noun before 1', '101', 'SAR', 'مائة ريال سعودي وريال سعودي واحد'],
+  ['1002 repeats the noun in the dual', '1002', 'SYP', 'ألف ليرة سورية وليرتان سوريتان'],
+  ['102 does not repeat a loanword', '102', 'EUR', 'مائة واثنان يورو'],
 ])('in an amount, %s', (_name, value, currency, expected) => {
   expect(spellAmount(value, 'ar', currency)).toBe(expected);
 });

@@ -43,6 +43,13 @@ function spellCount(count: bigint, [singular]: Noun): string {
   if (count === 2n && dual !== null) {
     return dual;
   }
+  // After hundreds or a scale word, 1 and 2 cannot precede the noun, so the noun is repeated.
+  const lastTwoDigits = count % 100n;
+  if (dual !== null && (lastTwoDigits === 1n || lastTwoDigits === 2n)) {
+    return [count - lastTwoDigits, lastTwoDigits]
+      .map((addend) => spellCount(addend, [singular]))
+      .join(' و');
+  }
   const nounForm = getNounForm([singular, plural, accusative], selectPlural(count));
   return `${toConstructState(numeral)} ${nounForm}`;
 }

@@ -23,7 +23,8 @@ const CENT: Noun = ['סנט', 'סנטים'];
 export const hebrew: Grammar = {
   formatInteger: createRuleFormatter([loadSpelloutRules('he'), CORRECTIONS]),
   isCaseless: true,
-  genders: { feminine: /^\S+ה( |$)/ },
+  // A noun that ends in the letter he is feminine, unless its adjective has the masculine ending yod.
+  genders: { feminine: /^\S+ה( (?!\S+י$)|$)/ },
   minusPrefix: 'מינוס ',
   spellDecimal: spellDecimalsAsDigits(' נקודה '),
   conjunction: ' ו־',
@@ -33,9 +34,20 @@ export const hebrew: Grammar = {
     count === 1n ? `${nounForm} ${numeral}` : `${numeral} ${nounForm}`,
   spellCheque: (words) => `${words} בלבד`,
   currencies: {
+    AUD: { unit: ['דולר אוסטרלי', 'דולרים אוסטרליים'], subunit: CENT },
+    CAD: { unit: ['דולר קנדי', 'דולרים קנדיים'], subunit: CENT },
+    CHF: { unit: ['פרנק שוויצרי', 'פרנקים שוויצריים'] },
+    CZK: { unit: ['קורונה צ׳כית', 'קורונות צ׳כיות'] },
+    DKK: { unit: ['כתר דני', 'כתרים דניים'] },
+    EGP: { unit: ['לירה מצרית', 'לירות מצריות'] },
     EUR: { unit: ['אירו'], subunit: CENT },
     GBP: { unit: ['לירה שטרלינג', 'לירות שטרלינג'], subunit: ['פני'] },
     ILS: { unit: ['שקל חדש', 'שקלים חדשים'], subunit: ['אגורה', 'אגורות'] },
+    JOD: { unit: ['דינר ירדני', 'דינרים ירדניים'] },
+    KWD: { unit: ['דינר כוויתי', 'דינרים כוויתיים'] },
+    NOK: { unit: ['כתר נורווגי', 'כתרים נורווגיים'] },
+    SEK: { unit: ['כתר שוודי', 'כתרים שוודיים'] },
+    TRY: { unit: ['לירה טורקית', 'לירות טורקיות'] },
     USD: { unit: ['דולר', 'דולרים'], subunit: CENT },
   },
 };

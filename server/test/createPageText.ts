@@ -16,17 +16,16 @@ function createLine(text: string, columnIndex: number, rowIndex: number): TextLi
     { x: right, y: bottom },
     { x: left, y: bottom },
   ];
-  const characters = text
-    .split('')
-    .map((character, index) => ({
-      text: character,
-      confidence: 1,
-      offset: (index + 0.5) / text.length,
-    }));
+  const characters = [...text.matchAll(/\S/g)].map(({ 0: character, index }) => ({
+    text: character,
+    confidence: 1,
+    offset: (index + 0.5) / text.length,
+    spaceProbability: 0,
+  }));
   return { quad, characters };
 }
 
-/** Returns a perfect reading of monospaced `rows`. Three spaces separate two lines of a row. */
+/** Reads monospaced `rows`, with spaces only as gaps. Three spaces separate the lines of a row. */
 export function createPageText(rows: string[]): PageText {
   return {
     lines: rows.flatMap((row, rowIndex) =>

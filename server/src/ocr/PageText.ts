@@ -1,5 +1,6 @@
 import type { Point, Quad } from './geometry';
 
+/** A visible character. */
 export interface RecognizedCharacter {
   /** One UTF-16 code unit, so that string indexes equal character indexes. */
   text: string;
@@ -7,6 +8,8 @@ export interface RecognizedCharacter {
   confidence: number;
   /** The character's centre, as a fraction of the line's width. */
   offset: number;
+  /** The probability that a space precedes it. */
+  spaceProbability: number;
 }
 
 /** A run of text on the upright page. A table row is usually several lines. */

@@ -6,7 +6,7 @@ import { RequestError } from '../RequestError';
 import type { OcrEngine } from './OcrEngine';
 import type { OcrWorkerResult } from './ocrWorker';
 
-/** Makes glibc return large freed blocks to the system, so that a worker's memory stays level. */
+/** Limits glibc to one heap. One per thread would fragment the worker's memory. */
 const WORKER_ENVIRONMENT = { MALLOC_ARENA_MAX: '1' };
 
 /** Runs OCR in child processes, which the pool replaces when they crash or time out. */

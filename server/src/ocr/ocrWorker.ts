@@ -8,7 +8,14 @@ import type { OcrResult } from './OcrEngine';
 
 export type OcrWorkerResult = Result<OcrResult, RequestErrorCode>;
 
-const modelsPromise = loadOcrModels();
+let modelsPromise = loadOcrModels();
+
+/** Frees the working memory, about 250 MB, that ONNX Runtime keeps between runs. */
+async function reloadModels(): Promise<void> {
+  const models = await modelsPromise;
+  await models.release();
+  modelsPromise = loadOcrModels();
+}
 
 /** Resolves to the worker's process ID once its models are loaded. */
 export async function waitUntilReady(): Promise<number> {
@@ -17,7 +24,7 @@ export async function waitUntilReady(): Promise<number> {
 }
 
 export async function recognizeImage(file: Uint8Array): Promise<OcrWorkerResult> {
-  const photo = await decodeImage(file);
+  const photo = await decodeImage(file, reloadModels);
   if (photo.status === 'error') {
     return photo;
   }

@@ -1,7 +1,8 @@
 import type { RecognizedCharacter } from '../PageText';
 import { getSum } from '../statistics';
 
-const BLANK_CLASS_INDEX = 0;
+const getBlankProbability = (step: Float32Array) => step[0] ?? 0;
+const getSpaceProbability = (step: Float32Array) => step.at(-1) ?? 0;
 
 /** Consecutive steps with the same most probable class. `endStep` is exclusive. */
 interface Run {
@@ -43,7 +44,7 @@ function findRuns(steps: Float32Array[]): Run[] {
 function getConfidence({ classIndex, startStep, endStep }: Run, steps: Float32Array[]): number {
   const getOwnProbability = (step: Float32Array) => step[classIndex] ?? 0;
   const getVisibleProbability = (step: Float32Array) =>
-    1 - (step[BLANK_CLASS_INDEX] ?? 0) - (step.at(-1) ?? 0);
+    1 - getBlankProbability(step) - getSpaceProbability(step);
 
   const ownSteps = steps.slice(startStep, endStep);
   const nearbySteps = steps.slice(Math.max(0, startStep - 1), endStep + 1);
@@ -61,11 +62,14 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
   const steps = Array.from({ length: probabilities.length / alphabet.length }, (_, step) =>
     probabilities.subarray(step * alphabet.length, (step + 1) * alphabet.length),
   );
-  return findRuns(steps)
-    .filter(({ classIndex }) => classIndex !== BLANK_CLASS_INDEX)
-    .map((run) => ({
-      text: (alphabet[run.classIndex] ?? ' ').charAt(0),
+  const visibleRuns = findRuns(steps).filter(({ classIndex }) => alphabet[classIndex]?.trim());
+  return visibleRuns.map((run, index) => {
+    const precedingSteps = steps.slice(visibleRuns[index - 1]?.startStep, run.startStep);
+    return {
+      text: (alphabet[run.classIndex] ?? '').charAt(0),
       confidence: getConfidence(run, steps),
       offset: (run.startStep + run.endStep) / 2 / steps.length,
-    }));
+      spaceProbability: getSum(precedingSteps.map(getSpaceProbability)),
+    };
+  });
 }

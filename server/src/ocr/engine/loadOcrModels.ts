@@ -15,6 +15,7 @@ export interface OcrModels {
   detector: DetectionService;
   orientationClassifier: ImageClassificationService;
   recognizer: RecognitionModel;
+  release: () => Promise<unknown>;
 }
 
 // The package ships this model beside the others, but exports no path for it.
@@ -27,8 +28,6 @@ const SESSION_OPTIONS: ort.InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
   // Every input has another shape, so a memory plan per shape would never be reused.
   enableMemPattern: false,
-  // Idle threads would otherwise busy-wait and take CPU time from the other workers.
-  extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
 export async function loadOcrModels(): Promise<OcrModels> {
@@ -38,6 +37,7 @@ export async function loadOcrModels(): Promise<OcrModels> {
     ort.InferenceSession.create(modelPaths.recognitionPath, SESSION_OPTIONS),
     readFile(modelPaths.dictionaryPath, 'utf8'),
   ]);
+  const sessions = [detectionSession, orientationSession, recognitionSession];
   return {
     detector: new DetectionService(ort as OrtModule, detectionSession as OrtInferenceSession),
     orientationClassifier: new ImageClassificationService(
@@ -52,5 +52,6 @@ export async function loadOcrModels(): Promise<OcrModels> {
       },
     ),
     recognizer: { session: recognitionSession, alphabet: ['', ...dictionary.split('\n'), ' '] },
+    release: () => Promise.all(sessions.map((session) => session.release())),
   };
 }

@@ -6,10 +6,10 @@ function createPattern(keywords: string): RegExp {
   return new RegExp(keywords.trim().split(/\s+/).join('|'));
 }
 
-// Keywords are written without spaces and accents, which the model often omits.
+// Keywords are regular expressions without spaces and accents, which the model often omits.
 // It has almost no Cyrillic, and reads "ИТОГО" as similar Latin letters.
 const FINAL_TOTAL = createPattern(`
-  grandtotal due$ amountdue totaldue balancedue payable topay rounded afterround nettotal
+  grandtotal due$ amountdue totaldue balancedue payable topay rounded afterround
   zuzahlen gesamtbetrag endbetrag rechnungsbetrag apayer ttc apagar dapagare tebetalen dozaplaty
   kuhrade nauhradu attbetala abetale atbetale maksettava fizetendo deplata zaplatiti zauplatu
   moketi geneltoplam odenecek totalbayar jumlahbesar thanhtoan
@@ -25,7 +25,7 @@ const TAX_INCLUDED = createPattern('in[ck] with after con com avec 込 含');
 
 /** Sums that are not the amount to pay. */
 const COMPONENT = createPattern(`
-  sub sous zwischen aratoplam 小计 小計 ex[ck]l before ht$ netto includedin
+  sub sous zwischen aratoplam 小计 小計 ex[ck]l before ht$ netto(?!tal) includedin
   qty quantity item count points tip$
   change ruckgeld zuruck rendu cambio resto troco wisselgeld reszta kembali 找零 釣`);
 

@@ -24,14 +24,13 @@ function getSignedValue({ value, label }: PrintedNumber): string {
 }
 
 /**
- * Scores amounts by the arithmetic of consecutive rows, which needs no label and so works in any
+ * Scores values by the arithmetic of the last numbers of consecutive rows, which works in any
  * language: subtotal ± adjustments = total, and cash − total = change.
  */
-function scoreArithmetic(numbers: PrintedNumber[]): (value: string) => number {
-  const column = numbers.filter(
+function createArithmeticScorer(numbers: PrintedNumber[]): (value: string) => number {
+  const amounts = numbers.filter(
     (number, index) => number.rowIndex !== numbers[index + 1]?.rowIndex,
   );
-  const amounts = column.filter(({ value }) => !new Decimal(value).isZero());
   const sums = new Set<string>();
   const subtotals = new Set<string>();
   const paidInCash = new Set<string>();
@@ -63,7 +62,7 @@ export function findLikelyTotal(numbers: PrintedNumber[]): string | undefined {
   const candidates = numbers.filter(
     ({ kind, value }) => kind !== 'percentage' && /[1-9]/.test(value),
   );
-  const getArithmeticScore = scoreArithmetic(candidates);
+  const getArithmeticScore = createArithmeticScorer(candidates);
   const usualHeight = getMedian(numbers.map(({ height }) => height));
   const isPaid = (number: PrintedNumber) =>
     numbers.some(

@@ -17,15 +17,11 @@ const { raw } = String;
 
 /** "2 250.00" is more often a quantity and a price than one amount. */
 const SPACE_GROUPED = raw`(?!\d \d{3}\.\d)[1-9]\d{0,2}(?: \d{3})+(?:[.,] ?\d+)?(?![.,']?\d)`;
-/** The model may add a space to a monospaced mark: "1, 250.75", "5, 90". A list has no decimals. */
-const SPACED_DECIMAL = raw`(?<!\d, )\d+(?:[.,'] ?\d{3})* ?[.,] ?\d\d(?![.,]?\d|, \d)`;
-const SPACED_MONEY = raw`(?<=[$£€¥] ?)\d{1,3}(?:[.,] ?\d{3})+(?![.,]?\d)`;
+/** The model may add a space after a monospaced mark. In running text, "5, 90" is a list. */
+const SPACED_AMOUNT = raw`(?<=\t\D{0,4}|[$£€¥] ?)\d+(?:[.,'] ?\d{3})*(?: ?[.,] ?\d\d)?(?![.,']? ?\d)`;
 const UNSPACED = raw`\d+(?:[.,']\d+)*`;
 const BARE_FRACTION = raw`(?<=^|[\s$£€])\.\d+(?![.,]?\d)`;
-const NUMERAL = new RegExp(
-  [SPACE_GROUPED, SPACED_DECIMAL, SPACED_MONEY, UNSPACED, BARE_FRACTION].join('|'),
-  'g',
-);
+const NUMERAL = new RegExp([SPACE_GROUPED, SPACED_AMOUNT, UNSPACED, BARE_FRACTION].join('|'), 'g');
 
 /** A letter that may be a misread digit of the numeral beside it, as in "S0.00" and "1O.50". */
 const DIGIT_LIKE_PREFIX = /(?<![A-Za-z])[OoIlSBZ]{1,2}[.,]?$/;
@@ -41,11 +37,12 @@ function isIdentifier({ text, precedingText, followingText }: Numeral): boolean 
     return false;
   }
   const prefix = /[A-Za-z]+-?$|#$/.exec(precedingText)?.[0] ?? '';
-  const isPrefixAllowed =
-    /^[xX]$|[a-z]{3}-?$/.test(prefix) ||
-    classifyLabel(prefix) !== 'unknown' ||
-    parseNumberInput(prefix + text, 'dot').status === 'ok';
-  return /^0\d/.test(text) || !isPrefixAllowed || /^[A-WYZ]+\d/.test(followingText);
+  const isWordOrTimesSign =
+    /[a-z]{3}-?$|^[xX]$/.test(prefix) || classifyLabel(prefix) !== 'unknown';
+  const isEmptyOrCurrency = parseNumberInput(prefix + text, 'dot').status === 'ok';
+  const hasCodePrefix = !isWordOrTimesSign && !isEmptyOrCurrency;
+  const hasInnerLetter = /^[A-WYZ]+\d/.test(followingText);
+  return /^0\d/.test(text) || hasCodePrefix || hasInnerLetter;
 }
 
 /** Returns the numerals of `row` that are quantities, from left to right. */

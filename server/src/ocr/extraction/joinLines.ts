@@ -1,11 +1,9 @@
 import { normalizeDigits } from '../../../../src/domain/numbers/normalizeDigits';
 import { getAspectRatio, getQuadWidth, type Quad, sliceQuad } from '../geometry';
-import type { TextLine } from '../PageText';
+import type { RecognizedCharacter, TextLine } from '../PageText';
 import { getMean, getMedian } from '../statistics';
 
-export interface LocatedCharacter {
-  text: string;
-  confidence: number;
+export interface LocatedCharacter extends RecognizedCharacter {
   quad: Quad;
   centerX: number;
   /** The usual distance between characters in its line, in pixels. */
@@ -22,7 +20,7 @@ export interface TextRow {
 const COLUMN_GAP = '\t';
 
 // Distances between the centres of neighbouring characters, in pitches.
-const MAX_DUPLICATE_DISTANCE = 0.3;
+const MAX_DUPLICATE_DISTANCE = 0.5;
 const MAX_REGULAR_DISTANCE = 1.6;
 const MIN_SPACE_DISTANCE = 1.75;
 const MIN_COLUMN_GAP_DISTANCE = 2.6;
@@ -30,11 +28,13 @@ const MIN_COLUMN_GAP_DISTANCE = 2.6;
 /** The model's positions are approximate, so an outline extends past half a pitch. */
 const OUTLINE_RADIUS = 0.8;
 
-const isVisible = ({ text }: { text: string }) => text.trim() !== '';
+// The model underestimates a space between digits, and overestimates one after a mark.
+const MIN_DIGIT_SPACE_PROBABILITY = 0.12;
+const MIN_SPACE_PROBABILITY = 0.7;
 
 /** Returns a fraction of the line's width. A lone character counts as half as wide as high. */
 function estimatePitch({ characters, quad }: TextLine): number {
-  const offsets = characters.filter(isVisible).map(({ offset }) => offset);
+  const offsets = characters.map(({ offset }) => offset);
   const distances = offsets.slice(1).map((offset, index) => offset - (offsets[index] ?? 0));
   const maxDistance = MAX_REGULAR_DISTANCE * getMedian(distances);
   const regularDistances = distances.filter((distance) => distance <= maxDistance);
@@ -45,50 +45,52 @@ function locateCharacters(line: TextLine): LocatedCharacter[] {
   const pitch = estimatePitch(line);
   const radius = OUTLINE_RADIUS * pitch;
   const lineWidth = getQuadWidth(line.quad);
-  return line.characters.map(({ text, confidence, offset }) => ({
+  return line.characters.map(({ text, offset, ...probabilities }) => ({
+    ...probabilities,
     text: normalizeDigits(text).replace(/[！-～]/, (fullWidthForm) =>
       fullWidthForm.normalize('NFKC'),
     ),
-    confidence,
+    offset,
     quad: sliceQuad(line.quad, Math.max(0, offset - radius), Math.min(1, offset + radius)),
     centerX: line.quad[0].x + offset * lineWidth,
     pitch: pitch * lineWidth,
   }));
 }
 
-function getGapText(distance: number, hasRecognizedSpace: boolean): string {
-  if (distance >= MIN_COLUMN_GAP_DISTANCE) {
-    return COLUMN_GAP;
-  }
-  // Overlapping lines read a character twice, and joining them would repeat a digit.
-  const isOverlap = distance <= MAX_DUPLICATE_DISTANCE;
-  return hasRecognizedSpace || isOverlap || distance >= MIN_SPACE_DISTANCE ? ' ' : '';
+function getDistanceInPitches(previous: LocatedCharacter, next: LocatedCharacter): number {
+  return Math.abs(next.centerX - previous.centerX) / Math.min(previous.pitch, next.pitch);
 }
 
-/**
- * Joins the lines of one row, spaced by the positions of their characters. The model omits many
- * spaces, without which "2  5.90" would read as 25.90.
- */
-export function joinLines(lines: TextLine[]): TextRow {
-  const recognizedCharacters = lines
-    .toSorted((first, second) => first.quad[0].x - second.quad[0].x)
-    .flatMap(locateCharacters);
-
-  const characters: LocatedCharacter[] = [];
-  for (const [index, character] of recognizedCharacters.entries()) {
-    if (!isVisible(character)) {
-      continue;
-    }
-    const previous = characters.at(-1);
-    if (previous !== undefined) {
-      const distance =
-        (character.centerX - previous.centerX) / Math.min(character.pitch, previous.pitch);
-      const gapText = getGapText(distance, recognizedCharacters[index - 1] !== previous);
-      if (gapText !== '') {
-        characters.push({ ...character, text: gapText, confidence: 1 });
-      }
-    }
-    characters.push(character);
+/** Overlapping lines read one character twice. The more confident reading is kept. */
+function appendLine(row: LocatedCharacter[], line: LocatedCharacter[]): LocatedCharacter[] {
+  const [last, first] = [row.at(-1), line[0]];
+  if (!last || !first || getDistanceInPitches(last, first) > MAX_DUPLICATE_DISTANCE) {
+    return [...row, ...line];
   }
+  return [...row.slice(0, -1), last.confidence > first.confidence ? last : first, ...line.slice(1)];
+}
+
+function getGapText(previous: LocatedCharacter, next: LocatedCharacter): string {
+  const distance = getDistanceInPitches(previous, next);
+  if (distance >= MIN_COLUMN_GAP_DISTANCE || next.centerX < previous.centerX) {
+    return COLUMN_GAP;
+  }
+  const isBetweenDigits = /\d\d/.test(previous.text + next.text);
+  const minProbability = isBetweenDigits ? MIN_DIGIT_SPACE_PROBABILITY : MIN_SPACE_PROBABILITY;
+  return distance >= MIN_SPACE_DISTANCE || next.spaceProbability >= minProbability ? ' ' : '';
+}
+
+/** Joins the lines of one row, and spaces its characters so that "2 5.90" is not read as 25.90. */
+export function joinLines(lines: TextLine[]): TextRow {
+  const visibleCharacters = lines
+    .toSorted((first, second) => first.quad[0].x - second.quad[0].x)
+    .map(locateCharacters)
+    .reduce(appendLine, []);
+
+  const characters = visibleCharacters.flatMap((character, index) => {
+    const previous = visibleCharacters[index - 1];
+    const gapText = previous === undefined ? '' : getGapText(previous, character);
+    return gapText === '' ? [character] : [{ ...character, text: gapText }, character];
+  });
   return { text: characters.map(({ text }) => text).join(''), characters };
 }

@@ -33,7 +33,7 @@ const DATE_PATTERNS = [
   raw`${DAY}[-/ ]?${ENGLISH_MONTH}(?:[-/' ]{0,2}\d\d${END})?`, // 31-Mar-26
   raw`${ENGLISH_MONTH}\.? ?${DAY}${END}`, // Mar 31
   raw`${START}[0-3]?\d/(?:\d\d${END}|${YEAR})`, // 03/26
-  raw`\d+ ?[年月日]`,
+  raw`\d+ ?[年月日](?!元)`,
 ];
 
 const TIME_PATTERNS = [
@@ -49,7 +49,7 @@ const TIME_PATTERNS = [
 const PHONE_LABEL = raw`\b(?:t[eé]l(?:[eé]?f[oa]+no?e?|[eé]phone|[fp])?|tlf|tfno|ph(?:one)?|puh|fax|mob(?:ile?)?|cell|whatsapp|hotline)|电话|電話`;
 
 const PHONE_PATTERNS = [
-  raw`(?:${PHONE_LABEL})(?: ?no)?[-.:#\s]*[+(]*\d(?:[-()/. ]{0,3}\d){6,}`,
+  raw`(?:${PHONE_LABEL})(?: ?no)?[-.:#\s]*(?!\d+\.\d\d${END})[+(]*\d(?:[-()/. ]{0,3}\d){6,}`,
   raw`(?<!\d ?)\+\d(?:[-() ]{0,2}\d){7,}${END}`, // +41 44 668 18 00
   raw`\(\d{2,5}\)(?:[- ]?\d){6,}${END}`, // (415) 555-0132
   raw`(?<!\d[.,' ]?)0\d(?:[-/. ]{0,3}\d){6,}${END}`, // 020 7946 0321

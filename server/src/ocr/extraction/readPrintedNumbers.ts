@@ -5,7 +5,7 @@ import { getMean } from '../statistics';
 import { classifyLabel, type LabelKind } from './classifyLabel';
 import { findNumerals, type Numeral } from './findNumerals';
 import { inferDecimalSeparator } from './inferDecimalSeparator';
-import type { TextRow } from './joinLines';
+import type { LocatedCharacter, TextRow } from './joinLines';
 
 /** One occurrence of a number on the page. */
 export interface PrintedNumber {
@@ -23,13 +23,13 @@ const MIN_DIGIT_CONFIDENCE = 0.85;
 const MIN_WORD_CONFIDENCE = 0.9;
 const MIN_CONFIDENT_SHARE = 1 / 3;
 
+/** Punctuation does not count, because the model wavers between its ASCII and full-width forms. */
 function isConfident({ characters, wordCharacters }: Numeral): boolean {
-  const confidences = characters
-    .filter(({ text }) => /\d/.test(text))
-    .map(({ confidence }) => confidence);
+  const getConfidences = (candidates: LocatedCharacter[]) =>
+    candidates.filter(({ text }) => /[\p{L}\d]/u.test(text)).map(({ confidence }) => confidence);
   return (
-    Math.min(...confidences) >= MIN_DIGIT_CONFIDENCE &&
-    getMean(wordCharacters.map(({ confidence }) => confidence)) >= MIN_WORD_CONFIDENCE
+    Math.min(...getConfidences(characters)) >= MIN_DIGIT_CONFIDENCE &&
+    getMean(getConfidences(wordCharacters)) >= MIN_WORD_CONFIDENCE
   );
 }
 
@@ -62,12 +62,18 @@ function getKind({ text, precedingText, followingText }: Numeral): PrintedNumber
   return hasCurrencySign || /\D/.test(text) ? 'amount' : 'integer';
 }
 
+const EARLIER_LABEL_AND_AMOUNT = /^.*\d[.,]\d\d\s(?=.*\p{L}{3})/u;
+
+/** Longer than a currency code. */
+const WORD = /\p{L}{4}|\p{Script=Han}/u;
+
 /** An amount with no word before it takes the row above as its label, unless that has a number. */
 function getLabelText({ precedingText }: Numeral, rowAbove: TextRow | undefined): string {
-  const ownLabel = precedingText.replace(/^.*\d[.,]\d\d\s(?=.*\p{L}{3})/u, '');
-  const usesRowAbove =
-    !/\p{L}{4}|\p{Script=Han}/u.test(ownLabel) && !/\d/.test(rowAbove?.text ?? '0');
-  return usesRowAbove ? `${rowAbove?.text} ${ownLabel}` : ownLabel;
+  const ownLabel = precedingText.replace(EARLIER_LABEL_AND_AMOUNT, '');
+  if (WORD.test(ownLabel) || rowAbove === undefined || /\d/.test(rowAbove.text)) {
+    return ownLabel;
+  }
+  return `${rowAbove.text} ${ownLabel}`;
 }
 
 /** Returns every confidently read number, in reading order. */

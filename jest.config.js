@@ -23,11 +23,6 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
-      // The entry that Metro resolves. In the CommonJS build, Babel cannot find the worklets.
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      },
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         `/node_modules/(?!${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`,

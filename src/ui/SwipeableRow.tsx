@@ -1,11 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useSwipeToReveal } from './useSwipeToReveal';
+
+const ACTION_WIDTH = 84;
 
 export interface SwipeAction {
   label: string;
@@ -25,62 +29,74 @@ interface SwipeableRowProps {
   children: (accessibilityProps: RowAccessibilityProps) => ReactElement;
 }
 
-/** Reveals `actions` on a swipe toward the start edge. In a recycled list, key it by row ID. */
-export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
-  const { colors, isRightToLeft } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
-
-  const renderActions = (
-    _progress: unknown,
-    _translation: unknown,
-    swipeable: SwipeableMethods,
-  ) => (
-    <View aria-hidden={!isOpen} style={styles.actions}>
-      {actions.map(({ label, icon, color, onPress }) => (
-        <Touchable
-          key={label}
-          label={label}
-          onPress={() => {
-            swipeable.close();
-            onPress();
-          }}
-          style={[styles.action, { backgroundColor: colors[color] }]}
-        >
-          <Icon source={icon} color="onPrimary" size={20} />
-          <Text variant="tab" color="onPrimary">
-            {label}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+function ActionButton({ label, icon, color, onPress }: SwipeAction) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor: colors[color] }]}
+    >
+      <Icon source={icon} color="onPrimary" size={20} />
+      <Text variant="tab" color="onPrimary" align="center" maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Touchable>
   );
+}
 
+/**
+ * Reveals `actions` on a swipe toward the start edge. In a recycled list, key it by row ID.
+ * Gesture Handler 2's Swipeable is not used: on Android its left actions, which a right-to-left
+ * layout needs, receive no taps.
+ */
+export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { gesture, rowStyle, isOpen, closeRow } = useSwipeToReveal(actions.length * ACTION_WIDTH);
+
+  const runAction = (action: SwipeAction | undefined) => {
+    closeRow();
+    action?.onPress();
+  };
   const accessibilityProps: RowAccessibilityProps = {
+    disabled: isOpen,
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-    onAccessibilityAction: (event) =>
-      actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress(),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      runAction(actions.find(({ label }) => label === nativeEvent.actionName)),
   };
 
   return (
-    <Swipeable
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={isRightToLeft ? renderActions : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderActions}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-    >
-      {children({ ...accessibilityProps, disabled: isOpen })}
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {isOpen && (
+          <View style={[StyleSheet.absoluteFill, styles.actions]}>
+            {actions.map((action) => (
+              <ActionButton key={action.label} {...action} onPress={() => runAction(action)} />
+            ))}
+          </View>
+        )}
+        <Animated.View style={[{ backgroundColor: colors.surface }, rowStyle]}>
+          {children(accessibilityProps)}
+          {isOpen && (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  container: { overflow: 'hidden' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
   action: {
-    minWidth: 76,
-    paddingHorizontal: 12,
+    width: ACTION_WIDTH,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -11,7 +11,7 @@ import { RowGroup } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 
 const HAS_OPENED_PREFERENCE = definePreference({
-  key: 'date.hasOpenedExactAlarmSettings',
+  key: 'app.hasOpenedExactAlarmSettings',
   schema: type('boolean'),
   defaultValue: false,
 });

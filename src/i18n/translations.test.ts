@@ -8,6 +8,8 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const PLACEHOLDER = /\{\{.*?\}\}/g;
 const COUNT_PLACEHOLDERS = ['{{count}}', '{{number}}'];
+/** "5 kg in lb" is also German, Dutch and Italian. */
+const UNIT_EXAMPLE_KEY = 'quickAnswers.examples.unit';
 const SAMPLE_COUNTS = Array.from({ length: 200 }, (_, count) => count);
 
 function flattenEntries(translations, prefix = '') {
@@ -71,7 +73,8 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
       text.replace(PLACEHOLDER, '').match(/[A-Za-z]{2,}(?= |\.|$)/g)?.length ?? 0;
 
     const englishEntries = flattenEntries(loadTranslations(language)).filter(
-      ([key, text]) => text === getEnglishText(key) && countWords(text) >= 3,
+      ([key, text]) =>
+        key !== UNIT_EXAMPLE_KEY && text === getEnglishText(key) && countWords(text) >= 3,
     );
 
     expect(englishEntries).toEqual([]);

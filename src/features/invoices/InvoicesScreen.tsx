@@ -75,7 +75,7 @@ export function InvoicesScreen(): ReactElement {
           <SegmentedControl
             options={STATUS_FILTERS.map((value) => ({
               value,
-              label: t(`invoices.statuses.${value}`),
+              label: t(`invoices.filters.${value}`),
             }))}
             value={filter.status}
             onChange={(status) => changeFilter({ status })}

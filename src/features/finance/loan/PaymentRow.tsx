@@ -24,7 +24,7 @@ export function PaymentRow({
   const { mode, currency } = inputs;
   const formatFigure = (label: string, amount: string) =>
     t('money.figure', { label, value: formatMoney(amount, currency) });
-  const principalText = formatFigure(t(`loan.${mode}.principal`), row.principal);
+  const principalText = formatFigure(t(`loan.${mode}.repaidPart`), row.principal);
   const chargeText = formatFigure(t(`loan.${mode}.charge`), row.charge);
   const balanceText = formatFigure(t('loan.balance'), row.balance);
   const spokenTexts = [

@@ -10,7 +10,7 @@ function listColumnTitles(mode: LoanMode, t: TFunction): string[] {
   return [
     t('loan.month'),
     t('loan.payment'),
-    t(`loan.${mode}.principal`),
+    t(`loan.${mode}.repaidPart`),
     t(`loan.${mode}.charge`),
     t('loan.balance'),
   ];

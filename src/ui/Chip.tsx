@@ -48,6 +48,7 @@ export function Chip({
         <Text
           variant={size === 'small' ? 'captionStrong' : 'label'}
           color={content}
+          maxFontSizeMultiplier={size === 'small' ? 1.2 : 2}
           style={styles.text}
         >
           {text}

@@ -38,7 +38,12 @@ export function SegmentedControl<Value extends string>({
               isSelected && [styles.selected, { backgroundColor: colors.surfaceRaised }],
             ]}
           >
-            <Text variant="label" align="center" color={isSelected ? 'text' : 'textMuted'}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.4}
+              align="center"
+              color={isSelected ? 'text' : 'textMuted'}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -6,6 +6,10 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+export function isolateRightToLeft(text: string): string {
+  return `\u2067${text}\u2069`;
+}
+
 export function removeDirectionMarks(text: string): string {
   return text.replace(DIRECTION_AND_ZERO_WIDTH_MARKS, '');
 }

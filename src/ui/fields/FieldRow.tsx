@@ -1,4 +1,4 @@
-import { isValidElement, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 
 import { Text } from '../Text';
@@ -9,10 +9,7 @@ import { FieldMessage } from './FieldMessage';
 import { Input, type InputProps } from './Input';
 
 const MIN_FONT_SIZE = 11;
-
-/** A longer value takes a line of its own below the label. */
-const MAX_INLINE_VALUE_LENGTH = 13;
-const MAX_INLINE_VALUE_LENGTH_BESIDE_CONTROL = 5;
+const MIN_INPUT_WIDTH = 56;
 
 export interface FieldRowProps extends Omit<InputProps, 'ref' | 'style' | 'onFocus' | 'onBlur'> {
   value: string;
@@ -24,7 +21,7 @@ export interface FieldRowProps extends Omit<InputProps, 'ref' | 'style' | 'onFoc
   hint?: string;
 }
 
-/** A `RowGroup` row with a label at the start and a short editable value at the end. */
+/** A `RowGroup` row with a label at the start and an editable value at the end, or below it when long. */
 export function FieldRow({
   label,
   value,
@@ -36,14 +33,12 @@ export function FieldRow({
 }: FieldRowProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { fontSize, onLayout } = useFittedFontSize(
+  const variant = value === '' ? 'body' : 'header';
+  const { fontSize, fullWidth, onLayout } = useFittedFontSize(
     value || (inputProps.placeholder ?? ''),
     MIN_FONT_SIZE,
-    TYPOGRAPHY[value === '' ? 'body' : 'header'].fontSize,
+    TYPOGRAPHY[variant].fontSize,
   );
-  const maxInlineLength = isValidElement(suffix)
-    ? MAX_INLINE_VALUE_LENGTH_BESIDE_CONTROL
-    : MAX_INLINE_VALUE_LENGTH;
   return (
     <View style={styles.container}>
       <Pressable
@@ -55,19 +50,19 @@ export function FieldRow({
         <Text aria-hidden color={isFocused ? 'primary' : 'text'} style={styles.label}>
           {label}
         </Text>
-        <View style={[styles.valueLine, value.length > maxInlineLength && styles.ownLine]}>
+        <View style={styles.valueLine}>
           <Input
             ref={input}
             label={label}
             value={value}
-            variant={value === '' ? 'body' : 'header'}
+            variant={variant}
             align="end"
             allowFontScaling={false}
             accessibilityHint={errorMessage ?? (typeof suffix === 'string' ? suffix : undefined)}
             onLayout={onLayout}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, { fontSize }]}
+            style={[styles.input, { fontSize, width: Math.max(MIN_INPUT_WIDTH, fullWidth) }]}
             {...inputProps}
           />
           {typeof suffix === 'string' ? (
@@ -96,9 +91,8 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   label: { maxWidth: '100%', paddingVertical: 4 },
-  valueLine: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  valueLine: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   accessory: { marginStart: -4, marginEnd: -10 },
-  ownLine: { flexBasis: '100%' },
-  input: { flex: 1, width: 0, minHeight: MIN_TOUCH_SIZE },
+  input: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
   message: { marginTop: -6, paddingBottom: 10 },
 });

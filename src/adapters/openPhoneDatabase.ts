@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system';
 
 import { openSqliteDatabase } from '../database/openSqliteDatabase';
 import { schema } from '../database/schema';
+import { enableDatabaseRecovery } from './enableDatabaseRecovery';
+import { phoneAppLifecycle } from './phoneAppLifecycle';
 
 const DATABASE_NAME = 'multi-tool';
 
@@ -19,5 +21,7 @@ export async function openPhoneDatabase(): Promise<Database> {
   if (storedVersion !== schema.version) {
     versionFile.write(String(schema.version));
   }
-  return openSqliteDatabase(DATABASE_NAME);
+  const database = await openSqliteDatabase(DATABASE_NAME);
+  await enableDatabaseRecovery(database, phoneAppLifecycle);
+  return database;
 }

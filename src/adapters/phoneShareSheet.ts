@@ -8,9 +8,13 @@ const SHARING_OPTIONS: Record<SharedFileType, SharingOptions> = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
 };
 
+/** On iOS, `Share.share` stays pending when the user picks an app and then cancels in it. */
+const SHARE_TEXT_TIMEOUT_MS = 1000;
+
 export const phoneShareSheet: ShareSheet = {
   async shareText(text) {
-    await Share.share({ message: text });
+    const timeout = new Promise((resolve) => setTimeout(resolve, SHARE_TEXT_TIMEOUT_MS));
+    await Promise.race([Share.share({ message: text }), timeout]);
   },
   shareFile: (uri, fileType) => shareAsync(uri, SHARING_OPTIONS[fileType]),
 };

@@ -1,4 +1,6 @@
 import type { WordsLanguage } from '../languages/Language';
+import { normalizeDigits } from '../numbers/normalizeDigits';
+import { getOffsetMs } from '../zones/zoneRules';
 
 const DATE_STYLES = {
   /** "Jan 8" */
@@ -29,6 +31,9 @@ export interface DateLocale {
   regionCode: string | null;
 }
 
+/** On iOS, Hermes ignores `-u-nu-latn` and writes Arabic, Persian and Bengali digits. */
+const NATIVE_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u09e6-\u09ef]+/g;
+
 /** Constructing a formatter takes milliseconds on Hermes, so each one is kept. */
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
@@ -39,6 +44,16 @@ function getLanguageTag({ language, regionCode }: DateLocale): string {
   return language === 'sr' ? 'sr-Latn' : language;
 }
 
+function getFormatter(style: DateStyle, locale: DateLocale): Intl.DateTimeFormat {
+  const languageTag = `${getLanguageTag(locale)}-u-ca-gregory-nu-latn`;
+  const cacheKey = `${languageTag} ${style}`;
+  const formatter =
+    formatterCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  formatterCache.set(cacheKey, formatter);
+  return formatter;
+}
+
 /** Formats an instant in `timeZone`, with the Gregorian calendar and ASCII digits. */
 export function formatDate(
   timestamp: number,
@@ -46,13 +61,12 @@ export function formatDate(
   locale: DateLocale,
   timeZone: string,
 ): string {
-  const languageTag = `${getLanguageTag(locale)}-u-ca-gregory-nu-latn`;
-  const cacheKey = `${languageTag} ${style} ${timeZone}`;
-  const formatter =
-    formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone });
-  formatterCache.set(cacheKey, formatter);
-  return formatter.format(timestamp);
+  // `Intl` rejects some zone IDs that `getOffsetMs` accepts, so the offset is applied here.
+  const text = getFormatter(style, locale)
+    .format(timestamp + getOffsetMs(timestamp, timeZone))
+    .replace(NATIVE_DIGITS, normalizeDigits);
+  // On Android, Hermes requests the hours 1 to 24 for `hourCycle: 'h23'`.
+  return style === 'time24' ? text.replace(/^24/, '00') : text;
 }
 
 /** Formats a calendar date such as "2027-01-08", which has no time zone. */

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
@@ -10,6 +11,36 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.example.multitoolcalcu
 const ADMOB_ANDROID_APP_ID =
   process.env.ADMOB_ANDROID_APP_ID ?? 'ca-app-pub-3940256099942544~3347511713';
 const ADMOB_IOS_APP_ID = process.env.ADMOB_IOS_APP_ID ?? 'ca-app-pub-3940256099942544~1458002511';
+
+const GOOGLE_SK_AD_NETWORK_ID = 'cstr6suwn9.skadnetwork';
+
+/** Expo's template and the libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, from expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((style) => ({
   path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
@@ -30,6 +61,13 @@ function readPermissionTexts(language: string) {
   };
 }
 
+/** expo-notifications always adds the push entitlement, which local notifications do not need. */
+const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
+  withEntitlementsPlist(expoConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
 const config: ExpoConfig = {
   name: 'Multi Tool',
   slug: 'multi-tool-calculator',
@@ -42,6 +80,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     infoPlist: readPermissionTexts('en'),
+    config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
@@ -51,6 +90,9 @@ const config: ExpoConfig = {
       backgroundColor: '#151A2D',
     },
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    // Auto Backup would upload invoices to Google Drive, and About says that they stay on the phone.
+    allowBackup: false,
   },
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [
@@ -91,9 +133,10 @@ const config: ExpoConfig = {
         androidAppId: ADMOB_ANDROID_APP_ID,
         iosAppId: ADMOB_IOS_APP_ID,
         delayAppMeasurementInit: true,
+        skAdNetworkItems: [GOOGLE_SK_AD_NETWORK_ID],
       },
     ],
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(config);

@@ -6,7 +6,11 @@ import path from 'node:path';
 import { renderTextImage } from '../server/test/renderTextImage';
 import { postAudio } from '../server/test/requests';
 import { startServerProcess } from '../server/test/startServerProcess';
-import { synthesizeSound, synthesizeSpeech } from '../server/test/synthesizeAudio';
+import {
+  createNoiseFilter,
+  synthesizeSound,
+  synthesizeSpeech,
+} from '../server/test/synthesizeAudio';
 import { createHttpFeatureFlagSource } from '../src/adapters/createHttpFeatureFlagSource';
 import { createHttpRecognitionService } from '../src/adapters/createHttpRecognitionService';
 import { parseSpokenExpression } from '../src/domain/speech/parseSpokenExpression';
@@ -56,6 +60,7 @@ for (const [name, createAudio] of Object.entries({
   silence: () => synthesizeSound('anullsrc=duration=2'),
   noise: () => synthesizeSound('anoisesrc=duration=2:color=pink:amplitude=0.2:seed=1'),
   'a recording of 10 ms': () => synthesizeSound('sine=duration=0.01'),
+  'speech in loud noise': () => synthesizeSpeech('twelve times four', 'slt', createNoiseFilter(0)),
   'unrelated speech': () => synthesizeSpeech('the weather is nice today'),
 })) {
   test(`returns no text for ${name}`, async () => {

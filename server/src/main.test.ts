@@ -88,6 +88,25 @@ describe('with the real OCR engine', () => {
     expect(await recognizeImage(await createFile())).toMatchObject({ code });
   });
 
+  test('reads a large progressive JPEG, for which it reloads its models', async () => {
+    const image = await sharp(receipt).resize(4500).jpeg({ progressive: true }).toBuffer();
+
+    expect((await recognizeImage(image)).numbers).toContain('1250.75');
+  });
+
+  test('refuses a page with too much text', async () => {
+    const line = await sharp(await renderTextImage(['Minimum amount 1,250.75']))
+      .trim()
+      .resize({ height: 16 })
+      .extend({ bottom: 8, right: 10, background: 'white' })
+      .toBuffer();
+    const page = createBlankImage(2000, 2000).composite([{ input: line, tile: true }]);
+
+    expect(await recognizeImage(await page.jpeg().toBuffer())).toMatchObject({
+      code: 'tooMuchText',
+    });
+  });
+
   test('answers each of 50 simultaneous requests with a result or 503', async () => {
     const responses = await Promise.all(
       Array.from({ length: 50 }, () => postImage(server.url, receipt)),

@@ -30,6 +30,7 @@ test('limits the languages of a transcription API to those listed', () => {
 test.each([
   ['PORT', '70000'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
+  ['TRUSTED_PROXIES', 'true'],
   ['WORKER_COUNT', 'two'],
   ['OCR_ENABLED', 'no'],
   ['TRANSCRIPTION_API_URL', 'speech.example'],

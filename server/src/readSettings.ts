@@ -30,12 +30,15 @@ const DEFAULT_WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 4);
 const positiveIntegerSchema = type('string.integer.parse').to('number > 0');
 const flagSchema = type("'true' | 'false'").pipe((text) => text === 'true');
 const listSchema = type('string').pipe((text) => text.split(/[\s,]+/).filter(Boolean));
+const addressRangeSchema = type(/^[\da-f]*[.:][\da-f.:]+(?:\/\d+)?$/i).describe(
+  'an address or range',
+);
 
 const environmentSchema = type({
   HOST: "string = '127.0.0.1'",
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   LOG_LEVEL: "'error' | 'warn' | 'info' | 'silent' = 'info'",
-  TRUSTED_PROXIES: listSchema.default(''),
+  TRUSTED_PROXIES: listSchema.to(addressRangeSchema.array()).default(''),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default('30'),
   TIMEOUT_MS: positiveIntegerSchema.default('12000'),
   WORKER_COUNT: positiveIntegerSchema.default(String(DEFAULT_WORKER_COUNT)),

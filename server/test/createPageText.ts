@@ -20,12 +20,12 @@ function createLine(text: string, columnIndex: number, rowIndex: number): TextLi
     text: character,
     confidence: 1,
     offset: (index + 0.5) / text.length,
-    spaceProbability: 0,
+    spaceProbability: text[index - 1] === ' ' ? 1 : 0,
   }));
   return { quad, characters };
 }
 
-/** Reads monospaced `rows`, with spaces only as gaps. Three spaces separate the lines of a row. */
+/** Returns a perfect reading of monospaced `rows`. Three spaces separate the lines of a row. */
 export function createPageText(rows: string[]): PageText {
   return {
     lines: rows.flatMap((row, rowIndex) =>

@@ -31,3 +31,14 @@ export function synthesizeSpeech(text: string, voice = 'slt', filterGraph = 'anu
 export function synthesizeSound(source: string): Buffer {
   return createRecording(['ffmpeg', '-f', 'lavfi', '-i', source, ...ENCODING_ARGUMENTS]);
 }
+
+/** Returns a filter graph that adds pink noise about `decibels` below the speech. */
+export function createNoiseFilter(decibels: number): string {
+  // At an amplitude of 0.5, the noise has the level of the normalized speech: -20 dBFS.
+  const amplitude = 0.5 / 10 ** (decibels / 20);
+  return [
+    'loudnorm=I=-20,aresample=16000[speech]',
+    `anoisesrc=color=pink:amplitude=${amplitude}:seed=1:r=16000[noise]`,
+    '[speech][noise]amix=duration=first:normalize=0',
+  ].join(';');
+}

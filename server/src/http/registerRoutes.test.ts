@@ -142,9 +142,9 @@ test('lists the flags and the speech languages', async () => {
 describe('the rate limit', () => {
   test.each([
     ['ignores X-Forwarded-For by default', '', '192.0.2.2', 429],
-    ['counts one client behind a trusted proxy', 'loopback', '192.0.2.1', 429],
-    ['separates two clients behind a trusted proxy', 'loopback', '192.0.2.2', 200],
-    ['ignores an address that the client supplied', 'loopback', '192.0.2.2, 192.0.2.1', 429],
+    ['counts one client behind a trusted proxy', '127.0.0.0/8', '192.0.2.1', 429],
+    ['separates two clients behind a trusted proxy', '127.0.0.0/8', '192.0.2.2', 200],
+    ['ignores an address that the client supplied', '127.0.0.0/8', '192.0.2.2, 192.0.2.1', 429],
   ])('%s', async (_name, trustedProxies, secondHeader, expectedStatusCode) => {
     await startServer({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: trustedProxies });
     const request = createImageRequest();

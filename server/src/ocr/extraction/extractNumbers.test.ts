@@ -114,6 +114,13 @@ test('separates digits at a narrow space of low probability', () => {
   expect(extractNumbers(page).numbers).toEqual(['0.72', '20']);
 });
 
+test('keeps a number whole when only the position of a digit suggests a space', () => {
+  const page = createPageText(['2.0 0']);
+  page.lines[0].characters[3].spaceProbability = 0;
+
+  expect(extractNumbers(page).numbers).toEqual(['2.00']);
+});
+
 test('joins overlapping lines without repeating their common digit', () => {
   const page = createPageText(['1,25']);
   page.lines.push(...createPageText(['   50.75']).lines);

@@ -8,6 +8,7 @@ export interface LocatedCharacter extends RecognizedCharacter {
   centerX: number;
   /** The usual distance between characters in its line, in pixels. */
   pitch: number;
+  startsLine: boolean;
 }
 
 /** A row of the page. `text[index]` is `characters[index].text`. */
@@ -32,6 +33,9 @@ const OUTLINE_RADIUS = 0.8;
 const MIN_DIGIT_SPACE_PROBABILITY = 0.12;
 const MIN_SPACE_PROBABILITY = 0.7;
 
+/** Positions are coarse, so a wide distance alone does not prove a space. */
+const MIN_WIDE_SPACE_PROBABILITY = 0.02;
+
 /** Returns a fraction of the line's width. A lone character counts as half as wide as high. */
 function estimatePitch({ characters, quad }: TextLine): number {
   const offsets = characters.map(({ offset }) => offset);
@@ -45,7 +49,7 @@ function locateCharacters(line: TextLine): LocatedCharacter[] {
   const pitch = estimatePitch(line);
   const radius = OUTLINE_RADIUS * pitch;
   const lineWidth = getQuadWidth(line.quad);
-  return line.characters.map(({ text, offset, ...probabilities }) => ({
+  return line.characters.map(({ text, offset, ...probabilities }, index) => ({
     ...probabilities,
     text: normalizeDigits(text).replace(/[！-～]/, (fullWidthForm) =>
       fullWidthForm.normalize('NFKC'),
@@ -54,6 +58,7 @@ function locateCharacters(line: TextLine): LocatedCharacter[] {
     quad: sliceQuad(line.quad, Math.max(0, offset - radius), Math.min(1, offset + radius)),
     centerX: line.quad[0].x + offset * lineWidth,
     pitch: pitch * lineWidth,
+    startsLine: index === 0,
   }));
 }
 
@@ -77,7 +82,10 @@ function getGapText(previous: LocatedCharacter, next: LocatedCharacter): string 
   }
   const isBetweenDigits = /\d\d/.test(previous.text + next.text);
   const minProbability = isBetweenDigits ? MIN_DIGIT_SPACE_PROBABILITY : MIN_SPACE_PROBABILITY;
-  return distance >= MIN_SPACE_DISTANCE || next.spaceProbability >= minProbability ? ' ' : '';
+  const isWideSpace =
+    distance >= MIN_SPACE_DISTANCE &&
+    (next.startsLine || next.spaceProbability >= MIN_WIDE_SPACE_PROBABILITY);
+  return isWideSpace || next.spaceProbability >= minProbability ? ' ' : '';
 }
 
 /** Joins the lines of one row, and spaces its characters so that "2 5.90" is not read as 25.90. */

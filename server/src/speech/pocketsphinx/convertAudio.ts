@@ -8,7 +8,6 @@ import { runProgram } from './runProgram';
 export const FFMPEG = 'ffmpeg';
 
 const SAMPLE_RATE_HZ = 16_000;
-const BYTES_PER_SAMPLE = 2;
 
 // The input is a file because an MP4 index can follow the audio, out of a pipe's reach.
 // prettier-ignore
@@ -18,19 +17,21 @@ const FFMPEG_ARGUMENTS = [
   '-f', 's16le', 'recording.raw',
 ];
 
-/** Writes the samples of the MP4 file `audio` to `recording.raw` in `directory`. */
+/** Returns the samples of the MP4 file `audio`, and leaves them in `directory` as recording.raw. */
 export async function convertAudio(
   audio: Buffer,
   directory: string,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<Int16Array> {
   await writeFile(path.join(directory, 'recording.m4a'), audio);
   const exitCode = await runProgram(FFMPEG, FFMPEG_ARGUMENTS, { cwd: directory, signal });
   if (exitCode !== 0) {
     throw new RequestError('invalidAudio');
   }
-  const samples = await readFile(path.join(directory, 'recording.raw'));
-  if (samples.length >= MAX_AUDIO_SECONDS * SAMPLE_RATE_HZ * BYTES_PER_SAMPLE) {
+  const bytes = new Uint8Array(await readFile(path.join(directory, 'recording.raw')));
+  const samples = new Int16Array(bytes.buffer);
+  if (samples.length >= MAX_AUDIO_SECONDS * SAMPLE_RATE_HZ) {
     throw new RequestError('audioTooLong');
   }
+  return samples;
 }

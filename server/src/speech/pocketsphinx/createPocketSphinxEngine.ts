@@ -9,6 +9,7 @@ import type { SpeechEngine } from '../SpeechEngine';
 import { convertAudio, FFMPEG } from './convertAudio';
 import { createDictionary } from './createDictionary';
 import { createLanguageModel } from './createLanguageModel';
+import { estimateSignalToNoise } from './estimateSignalToNoise';
 import { readTranscript } from './readTranscript';
 import { runProgram } from './runProgram';
 
@@ -26,9 +27,13 @@ const DECODER_OPTIONS = {
   '-compallsen': 'yes',
   // The second search doubles the time and adds no accuracy with this vocabulary.
   '-fwdflat': 'no',
-  // Noise removal helps only in loud noise, and loses accuracy otherwise.
-  '-remove_noise': 'no',
 };
+
+/** Below this signal-to-noise ratio, most transcripts are wrong. */
+const MIN_USABLE_DECIBELS = 12;
+
+/** Noise removal gains accuracy below this signal-to-noise ratio, and loses it above. */
+const MIN_CLEAN_DECIBELS = 21;
 
 async function findMissingDependencies(modelPaths: string[]): Promise<string[]> {
   const missingPrograms: string[] = [];
@@ -50,17 +55,26 @@ export async function createPocketSphinxEngine(
     log.error(`/transcribe will answer 503. Not installed: ${missingDependencies.join(', ')}`);
     return null;
   }
-  const decoderArguments = Object.entries({ ...DECODER_OPTIONS, '-hmm': acousticModelPath }).flat();
   const inputFiles = Object.entries({
     [DECODER_OPTIONS['-ctl']]: 'recording\n',
     [DECODER_OPTIONS['-lm']]: createLanguageModel(),
     [DECODER_OPTIONS['-dict']]: createDictionary(await readFile(dictionaryPath, 'utf8')),
   });
 
-  async function decodeRecording(directory: string, signal: AbortSignal): Promise<string> {
+  async function decodeRecording(
+    directory: string,
+    isNoisy: boolean,
+    signal: AbortSignal,
+  ): Promise<string> {
     for (const [fileName, content] of inputFiles) {
       await writeFile(path.join(directory, fileName), content);
     }
+    const options = {
+      ...DECODER_OPTIONS,
+      '-hmm': acousticModelPath,
+      '-remove_noise': isNoisy ? 'yes' : 'no',
+    };
+    const decoderArguments = Object.entries(options).flat();
     const exitCode = await runProgram(DECODER, decoderArguments, { cwd: directory, signal });
     if (exitCode !== 0) {
       throw new Error(`${DECODER} exited with code ${exitCode}`);
@@ -74,8 +88,12 @@ export async function createPocketSphinxEngine(
     async transcribe(audio, _language, signal) {
       const directory = await mkdtemp(path.join(tmpdir(), 'transcription-'));
       try {
-        await convertAudio(audio, directory, signal);
-        return readTranscript(await decodeRecording(directory, signal));
+        const decibels = estimateSignalToNoise(await convertAudio(audio, directory, signal));
+        if (decibels < MIN_USABLE_DECIBELS) {
+          return '';
+        }
+        const isNoisy = decibels < MIN_CLEAN_DECIBELS;
+        return readTranscript(await decodeRecording(directory, isNoisy, signal));
       } finally {
         // After a timeout, a program can still create a file while it is being killed.
         await rm(directory, { recursive: true, maxRetries: 3 });

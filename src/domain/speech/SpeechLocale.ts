@@ -1,3 +1,4 @@
+import type { Language } from '../languages/Language';
 import type { DecimalSeparator } from '../numbers/NumberFormat';
 
 export type OperatorName =
@@ -5,6 +6,7 @@ export type OperatorName =
 
 /** How to read a transcript that is not in English. Its numbers must be written in digits. */
 export interface SpeechLocale {
+  language: Language;
   /** Returns the comma-separated ways to say the operator. */
   getOperatorWords: (operatorName: OperatorName) => string;
   decimalSeparator: DecimalSeparator;

@@ -19,6 +19,10 @@ export type TokenType =
   | 'function' // the expression text, without its parenthesis
   | 'constant' // the expression text
   | 'of'
+  | 'trailingOf' // follows both operands; "%" when the word also means percent, as "százaléka" does
+  | 'trailingRoot' // follows its operand, as in "9の平方根"
+  | 'trailingPower' // follows the exponent, as in "2の3乗"
+  | 'caseSuffix' // marks a multiplier or divisor, as in "12 osztva 4-gyel"
   | 'openParenthesis'
   | 'closeParenthesis'
   | 'punctuation'

@@ -3,7 +3,10 @@ import type { SpeechToken, TokenType } from './SpeechToken';
 export class TokenCursor {
   index = 0;
 
-  constructor(private readonly tokens: readonly SpeechToken[]) {}
+  constructor(
+    private readonly tokens: readonly SpeechToken[],
+    readonly isEnglish: boolean,
+  ) {}
 
   peekToken(offset = 0): SpeechToken | undefined {
     return this.tokens[this.index + offset];

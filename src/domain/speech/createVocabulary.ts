@@ -1,4 +1,6 @@
+import { SCALE_WORDS } from '../cldr/scaleWords';
 import { ENGLISH_VOCABULARY } from './englishVocabulary';
+import { GRAMMAR_VOCABULARY } from './grammarVocabulary';
 import type { SpeechLocale } from './SpeechLocale';
 import type { VocabularyEntry } from './SpeechToken';
 
@@ -23,7 +25,8 @@ export function createVocabulary(locale?: SpeechLocale): VocabularyEntry[] {
   if (locale === undefined) {
     return [...SYMBOLS, ...ENGLISH_VOCABULARY];
   }
-  const { getOperatorWords } = locale;
+  const { language, getOperatorWords } = locale;
+  const scaleWords = Object.entries(SCALE_WORDS[language] ?? {});
   return [
     ...SYMBOLS,
     ['filler', getOperatorWords('equals')],
@@ -35,5 +38,7 @@ export function createVocabulary(locale?: SpeechLocale): VocabularyEntry[] {
     ['operator', getOperatorWords('power'), '^'],
     ['function', getOperatorWords('squareRoot'), '√'],
     ['percent', getOperatorWords('percent')],
+    ...scaleWords.map(([value, words]) => ['scale', words, value] as const),
+    ...(GRAMMAR_VOCABULARY[language] ?? []),
   ];
 }

@@ -25,6 +25,7 @@ test.each([
   ['two to the fifth', '2^5'],
   ['2 to the 3rd power', '2^3'],
   ['three squared plus four cubed', '3^2+4^3'],
+  ['two cubed squared', '(2^3)^2'],
   ['five factorial', '5!'],
   ['2 plus 5!', '2+5'],
   ['sine of thirty', 'sin(30)'],
@@ -62,6 +63,7 @@ test.each([
 
 describe('outside English', () => {
   const createLocale = (operatorWords) => ({
+    language: 'es',
     decimalSeparator: 'comma',
     getOperatorWords: (name) => operatorWords[name] ?? '',
   });

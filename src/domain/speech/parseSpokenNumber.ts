@@ -15,6 +15,16 @@ const NUMBER_TYPES: TokenType[] = [
   'currency',
 ];
 const MODIFIER_TYPES: TokenType[] = ['unsupported', 'half', 'subunit'];
+const TERMINATOR_TYPES: TokenType[] = ['punctuation', 'filler', 'percent', 'minus'];
+
+/** Outside English, the word after a number can be part of it, as in "3 triệu rưỡi". */
+function isAtEndOfNumber(cursor: TokenCursor): boolean {
+  if (cursor.isAt('operator')) {
+    // The word for plus can also mean "and": "2 a půl", "2 miliony a 500 tisíc".
+    return cursor.peekToken(-1)?.type !== 'scale' && !cursor.isAt('operator', 'unknown');
+  }
+  return TERMINATOR_TYPES.some((type) => cursor.isAt(type));
+}
 
 /**
  * Returns the first number in `transcript` as a decimal string. Without `locale` the transcript is
@@ -22,7 +32,7 @@ const MODIFIER_TYPES: TokenType[] = ['unsupported', 'half', 'subunit'];
  */
 export function parseSpokenNumber(transcript: string, locale?: SpeechLocale): SpeechResult {
   const tokens = tokenizeTranscript(transcript, locale);
-  const cursor = new TokenCursor(tokens);
+  const cursor = new TokenCursor(tokens, locale === undefined);
   while (cursor.peekToken() && !isAtAmount(cursor)) {
     cursor.index += 1;
   }
@@ -36,9 +46,8 @@ export function parseSpokenNumber(transcript: string, locale?: SpeechLocale): Sp
     return NOT_UNDERSTOOD;
   }
 
-  // Outside English, an unknown word can be part of the number, as in "2 Millionen".
   const nextToken = cursor.peekToken();
-  if (locale !== undefined && nextToken?.type === 'unknown') {
+  if (!cursor.isEnglish && nextToken && !isAtEndOfNumber(cursor)) {
     return createUnknownWordError(nextToken);
   }
   cursor.skipTokens('and', 'article', ...NUMBER_TYPES);

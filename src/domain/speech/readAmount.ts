@@ -6,6 +6,8 @@
  * digits      = group+                                       "fifty one fifty six" is 5156
  * group       = tens unit? | "double" unit | 0 to 19 | written integer
  *
+ * Outside English, `digits` is a single group and a quantity starts with a coefficient.
+ *
  * Each reader returns a decimal string, or null when the tokens do not match its rule.
  */
 import { Decimal } from '../numbers/Decimal';
@@ -13,6 +15,9 @@ import type { TokenCursor } from './TokenCursor';
 
 const SUBUNIT_DIGIT_COUNT = 2;
 const SUBUNITS_PER_UNIT = 100;
+
+/** The largest ratio between consecutive scale words, that of 億 to 万. */
+const MAX_SCALE_RATIO = 10_000;
 
 /** One addend of a quantity: "fifty thousand" has the value 50000 and the scale 1000. */
 interface Term {
@@ -41,7 +46,8 @@ function readGroup(cursor: TokenCursor): string | null {
 
 function readDigits(cursor: TokenCursor): string | null {
   const group = readGroup(cursor);
-  return group === null ? null : group + (readDigits(cursor) ?? '');
+  // Hungarian "80 15 százaléka" has two numbers.
+  return group !== null && cursor.isEnglish ? group + (readDigits(cursor) ?? '') : group;
 }
 
 function readCoefficient(cursor: TokenCursor): string | null {
@@ -62,7 +68,9 @@ function readFirstCoefficient(cursor: TokenCursor): string | null {
   if (cursor.consumeTokens('half', 'article')) {
     return '0.5';
   }
-  return cursor.consumeTokens('article') || cursor.isAt('scale') ? '1' : readCoefficient(cursor);
+  // Outside English, the coefficient can be an unknown word, as in "zwei Millionen".
+  const isImplicitOne = cursor.isEnglish && cursor.isAt('scale');
+  return cursor.consumeTokens('article') || isImplicitOne ? '1' : readCoefficient(cursor);
 }
 
 /** Reads the "fifty" of "two hundred and fifty", or consumes nothing. */
@@ -103,6 +111,20 @@ function createUnitTerm(coefficient: string): Term {
   return { value: new Decimal(coefficient), scale: new Decimal(1) };
 }
 
+/**
+ * Returns true when the speaker may have left out the last scale word. "3万5" can mean 35,000,
+ * "3 triệu 500" 3,500,000 and "1억 5천" 150,000,000, while "3万5000" has one reading.
+ */
+function mayOmitLastScale(terms: Term[]): boolean {
+  const [previousTerm, lastTerm] = terms.slice(-2);
+  if (!previousTerm || !lastTerm) {
+    return false;
+  }
+  const skipsDigit = lastTerm.value.times(10).lessThan(previousTerm.scale);
+  const skipsScale = lastTerm.scale.times(MAX_SCALE_RATIO).lessThan(previousTerm.scale);
+  return skipsDigit && (lastTerm.scale.equals(1) || skipsScale);
+}
+
 function readQuantity(cursor: TokenCursor): string | null {
   const firstCoefficient = readFirstCoefficient(cursor);
   if (firstCoefficient === null || !cursor.isAt('scale')) {
@@ -118,7 +140,10 @@ function readQuantity(cursor: TokenCursor): string | null {
     }
     scale = cursor.consumeTokens('scale');
   }
-  return terms && sumTerms(terms).toFixed();
+  if (terms === null || (!cursor.isEnglish && mayOmitLastScale(terms))) {
+    return null;
+  }
+  return sumTerms(terms).toFixed();
 }
 
 /** Reads "dollars and five cents" or "dollars fifty" as two digits, or consumes nothing. */
@@ -130,7 +155,11 @@ function readSubunits(cursor: TokenCursor): string | null {
   if (digits !== null && digits.length <= SUBUNIT_DIGIT_COUNT && cursor.consumeTokens('subunit')) {
     return digits.padStart(SUBUNIT_DIGIT_COUNT, '0');
   }
-  if (isDirectlyAfterCurrency && digits?.length === SUBUNIT_DIGIT_COUNT) {
+  if (
+    isDirectlyAfterCurrency &&
+    digits?.length === SUBUNIT_DIGIT_COUNT &&
+    !cursor.isAt('percent')
+  ) {
     return digits;
   }
   cursor.index = startIndex;

@@ -21,6 +21,8 @@ const WORD = new RegExp(
   'g',
 );
 const HYPHEN_BETWEEN_LETTERS = /([a-z])-(?=[a-z])/gi;
+/** Hebrew joins its prefixes to digits with a hyphen or maqaf, which is not a minus sign. */
+const HYPHEN_AFTER_HEBREW_PREFIX = /((?:^|[^א-ת])[בהוכלמש]{1,3})[-\u05be]/g;
 const PUNCTUATION = /^[.,;!?"¡¿؟“”„«»…、！？।۔]$/;
 
 /** "ALL" and "TRY" are currency codes, while "all" and "Try" are ordinary words. */
@@ -31,7 +33,12 @@ interface Phrase extends Omit<SpeechToken, 'text'> {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeDigits(text).replace(HYPHEN_BETWEEN_LETTERS, '$1 ').match(WORD) ?? [];
+  return (
+    normalizeDigits(text)
+      .replace(HYPHEN_BETWEEN_LETTERS, '$1 ')
+      .replace(HYPHEN_AFTER_HEBREW_PREFIX, '$1 ')
+      .match(WORD) ?? []
+  );
 }
 
 function listPhrasesLongestFirst(vocabulary: VocabularyEntry[]): Phrase[] {

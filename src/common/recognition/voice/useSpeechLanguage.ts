@@ -21,6 +21,7 @@ export function useSpeechLanguage(): SpeechLanguage {
   const { uiLanguage, numberFormat } = useSettings();
   const language = useFeatureFlags().speech_languages.includes(uiLanguage) ? uiLanguage : 'en';
   const uiLocale: SpeechLocale = {
+    language: uiLanguage,
     getOperatorWords: (operatorName) => t(`voice.operatorWords.${operatorName}`),
     decimalSeparator: getDecimalSeparator(numberFormat),
   };

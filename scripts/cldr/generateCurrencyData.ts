@@ -1,10 +1,9 @@
 import { data as isoCurrencies } from 'currency-codes';
 
 import { isRightToLeft, LANGUAGES, type Language } from '../../src/domain/languages/Language';
+import { readCldrCurrencies } from './readCldrCurrencies';
 import { readCldrLocaleFile } from './readCldrFile';
 import { writeConstant, writeLanguageTables } from './writeGeneratedFiles';
-
-type CldrCurrencies = Record<string, Record<string, string>>;
 
 /** The `currency-codes` list dates from June 2024; these two constants bring it up to date. */
 const ADDED_CURRENCIES = [{ code: 'XCG', digits: 2 }];
@@ -17,12 +16,6 @@ const HIDDEN_CODES = [...WITHDRAWN_CODES, ...FUND_CODES, ...METAL_AND_TEST_CODES
 const ACTIVE_CURRENCIES = [...isoCurrencies, ...ADDED_CURRENCIES]
   .filter(({ code }) => !HIDDEN_CODES.includes(code))
   .sort((first, second) => first.code.localeCompare(second.code, 'en'));
-
-function readCldrCurrencies(language: Language): CldrCurrencies {
-  type Content = { numbers: { currencies: CldrCurrencies } };
-  return readCldrLocaleFile<Content>('cldr-numbers-full', language, 'currencies.json').numbers
-    .currencies;
-}
 
 export function buildCurrencyNames(language: Language): Record<string, string | undefined> {
   const currencies = readCldrCurrencies(language);

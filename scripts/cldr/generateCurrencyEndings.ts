@@ -1,9 +1,7 @@
 import type { Language, WordsLanguage } from '../../src/domain/languages/Language';
 import { buildCurrencyNames } from './generateCurrencyData';
-import { readCldrLocaleFile } from './readCldrFile';
+import { readCldrCurrencies, type CldrCurrency } from './readCldrCurrencies';
 import { writeLanguageTables } from './writeGeneratedFiles';
-
-type CldrCurrency = Record<string, string>;
 
 /** In these languages CLDR's "other" is for fractions, and integers such as 5 take "many". */
 const LANGUAGES_WITH_INTEGER_MANY: WordsLanguage[] = ['pl', 'ru', 'uk'];
@@ -38,11 +36,10 @@ function encodeForm(form: string, displayName: string): string {
 }
 
 function buildEndings(language: WordsLanguage, baseLanguage: Language): Record<string, string> {
-  type Content = { numbers: { currencies: Record<string, CldrCurrency> } };
-  const { numbers } = readCldrLocaleFile<Content>('cldr-numbers-full', language, 'currencies.json');
+  const currencies = readCldrCurrencies(language);
   const endings: Record<string, string> = {};
   for (const [code, displayName = code] of Object.entries(buildCurrencyNames(baseLanguage))) {
-    const forms = listForms(numbers.currencies[code] ?? {}, displayName, language);
+    const forms = listForms(currencies[code] ?? {}, displayName, language);
     if (forms.some((form) => form !== displayName)) {
       endings[code] = forms.map((form) => encodeForm(form, displayName)).join('|');
     }

@@ -102,7 +102,7 @@ function buildPrefixedName(unitId: string, units: CldrUnits): string {
 }
 
 function buildName(unitId: string, units: CldrUnits): string {
-  const name = units.corrections[unitId] ?? units.entries[unitId]?.displayName;
+  const name = units.corrections[unitId]?.split('|')[0] ?? units.entries[unitId]?.displayName;
   if (name !== undefined) {
     return name;
   }
@@ -119,17 +119,28 @@ function listLocalAbbreviations(unitId: UnitId, { shortEntries }: CldrUnits): st
   return /(?![\p{Script=Latin}μ])\p{L}/u.test(abbreviation) ? [abbreviation] : [];
 }
 
+/** Returns the forms that follow a number. A correction replaces all of CLDR's. */
+function listCountForms(unitId: UnitId, units: CldrUnits): string[] {
+  const plainUnitId = unitId.replace(VARIANT_SUFFIX, '');
+  return (
+    units.corrections[plainUnitId]?.split('|') ??
+    Object.entries(units.entries[plainUnitId] ?? {})
+      .filter(([key]) => key.startsWith('unitPattern-count-'))
+      .map(([, pattern]) => fillPattern(pattern).replace(NATIONALITY, ''))
+      .concat(listLocalAbbreviations(unitId, units))
+  );
+}
+
+function capitalizeName(name: string, language: Language): string {
+  // The Greek locale drops accents, which is right only for a word in all capitals.
+  return name.charAt(0).toLocaleUpperCase(language === 'el' ? 'en' : language) + name.slice(1);
+}
+
 /** Returns the name to display, then the other forms that follow a number, separated by "|". */
 function buildNameForms(unitId: UnitId, units: CldrUnits): string {
-  const plainUnitId = unitId.replace(VARIANT_SUFFIX, '');
-  const name = buildName(plainUnitId, units).replace(NATIONALITY, '');
-  const countForms = Object.entries(units.entries[plainUnitId] ?? {})
-    .filter(([key]) => key.startsWith('unitPattern-count-'))
-    .map(([, pattern]) => fillPattern(pattern).replace(NATIONALITY, ''))
-    .concat(listLocalAbbreviations(unitId, units))
-    .filter((form) => form !== name);
-  const capitalizedName = name.charAt(0).toLocaleUpperCase(units.language) + name.slice(1);
-  return [capitalizedName, ...new Set(countForms)].join('|');
+  const name = buildName(unitId.replace(VARIANT_SUFFIX, ''), units).replace(NATIONALITY, '');
+  const countForms = listCountForms(unitId, units).filter((form) => form !== name);
+  return [capitalizeName(name, units.language), ...new Set(countForms)].join('|');
 }
 
 /** Writes the name of every unit that the translations do not name. */

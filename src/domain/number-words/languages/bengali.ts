@@ -44,8 +44,6 @@ export const bengali: Grammar = {
     // CLDR misspells the plural of these.
     DKK: { unit: ['ড্যানিশ ক্রোন'] },
     ISK: { unit: ['আইসল্যান্ডীয় ক্রোনা'] },
-    // CLDR calls MUR the Mauritanian rupee.
-    MUR: { unit: ['মরিশাস রুপি'] },
     // CLDR puts "CFA" in brackets.
     XAF: { unit: ['মধ্য আফ্রিকান সিএফএ ফ্র্যাঙ্ক'] },
     XOF: { unit: ['পশ্চিম আফ্রিকান সিএফএ ফ্র্যাঙ্ক'] },

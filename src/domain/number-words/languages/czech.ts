@@ -46,7 +46,5 @@ export const czech: Grammar = {
     // CLDR gives these neuter nouns a masculine adjective in the plural.
     GEL: { unit: ['gruzínské lari', 'gruzínská lari', 'gruzínských lari'] },
     KZT: { unit: ['kazašské tenge', 'kazašská tenge', 'kazašských tenge'] },
-    // CLDR calls the dirham "dinár".
-    MAD: { unit: ['marocký dirham', 'marocké dirhamy', 'marockých dirhamů'] },
   },
 };

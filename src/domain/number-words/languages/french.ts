@@ -60,8 +60,5 @@ export const french: Grammar = {
     GEL: { unit: ['lari géorgien', 'laris géorgiens'] },
     KWD: { unit: ['dinar koweïtien', 'dinars koweïtiens'] },
     ZWG: { unit: ['or du Zimbabwe', 'ors du Zimbabwe'] },
-    // CLDR misspells these as "bouthanais" and "nafka".
-    BTN: { unit: ['ngultrum bhoutanais', 'ngultrums bhoutanais'] },
-    ERN: { unit: ['nakfa érythréen', 'nakfas érythréens'] },
   },
 };

@@ -45,7 +45,5 @@ export const greek: Grammar = {
     // CLDR has a wrong plural for these.
     IDR: { unit: ['ρουπία Ινδονησίας', 'ρουπίες Ινδονησίας'] },
     ZWG: { unit: ['χρυσό Ζιμπάμπουε', 'χρυσά Ζιμπάμπουε'] },
-    // CLDR has the country's former name, "ΠΓΔΜ".
-    MKD: { unit: ['δηνάριο Βόρειας Μακεδονίας', 'δηνάρια Βόρειας Μακεδονίας'] },
   },
 };

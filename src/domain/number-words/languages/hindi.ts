@@ -22,11 +22,10 @@ export const hindi: Grammar = {
     // CLDR has no name for SVC in this language.
     SVC: { unit: ['सल्वाडोर कोलोन'] },
     USD: { unit: ['डॉलर'], subunit: ['सेंट'] },
-    // CLDR misspells these, or lacks their plural.
-    KZT: { unit: ['कज़ाखिस्तानी तेंगे'] },
+    // CLDR lacks the plural of these.
     MUR: { unit: ['मॉरिशियन रुपया', 'मॉरिशियन रुपये'] },
     SCR: { unit: ['सेशेल्सियाई रुपया', 'सेशेल्सियाई रुपये'] },
-    SEK: { unit: ['स्वीडिश क्रोना'] },
+    // CLDR puts "CFP" in brackets.
     XPF: { unit: ['CFP फ़्रैंक'] },
   },
 };

@@ -16,7 +16,5 @@ export const indonesian: Grammar = {
     GBP: { unit: ['pound sterling'], subunit: ['peni'] },
     IDR: { unit: ['rupiah'], subunit: ['sen'] },
     USD: { unit: ['dolar AS'], subunit: ['sen'] },
-    // CLDR misspells the country of SVC.
-    SVC: { unit: ['colon El Salvador'] },
   },
 };

@@ -24,8 +24,5 @@ export const lithuanian: Grammar = {
     LSL: { unit: ['Lesoto lotis', 'Lesoto ločiai', 'Lesoto ločių'] },
     SVC: { unit: ['Salvadoro kolonas', 'Salvadoro kolonai', 'Salvadoro kolonų'] },
     ZWG: { unit: ['Zimbabvės auksinis', 'Zimbabvės auksiniai', 'Zimbabvės auksinių'] },
-    // CLDR misspells these countries as "Surimano" and "Tongo".
-    SRD: { unit: ['Surinamo doleris', 'Surinamo doleriai', 'Surinamo dolerių'] },
-    TOP: { unit: ['Tongos paanga', 'Tongos paangos', 'Tongos paangų'] },
   },
 };

@@ -29,7 +29,5 @@ export const malay: Grammar = {
     // CLDR has no name for SVC in this language.
     SVC: { unit: ['colón El Salvador'] },
     USD: { unit: ['dolar AS'], subunit: ['sen'] },
-    // CLDR misspells the country of KGS.
-    KGS: { unit: ['som Kyrgyzstan'] },
   },
 };

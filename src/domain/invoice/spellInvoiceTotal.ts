@@ -8,7 +8,15 @@ import type { InvoiceContent } from './Invoice';
 import type { AmountInWords } from './InvoiceSnapshot';
 
 /** Invoices in these languages use the wording of a cheque, such as Chinese financial numerals. */
-const CHEQUE_STYLE_LANGUAGES: WordsLanguage[] = ['ar', 'en-IN', 'th', 'zh-Hans', 'zh-Hant'];
+const CHEQUE_STYLE_LANGUAGES: WordsLanguage[] = [
+  'ar',
+  'en-IN',
+  'ja',
+  'ko',
+  'th',
+  'zh-Hans',
+  'zh-Hant',
+];
 
 export type SpellingErrorCode = 'totalTooLarge' | 'currencyWithdrawn';
 

@@ -1,6 +1,6 @@
 import { RequestError } from './RequestError';
 
-export interface TaskQueueOptions {
+interface TaskQueueOptions {
   concurrency: number;
   maxWaitingCount: number;
   /** Covers waiting and running together. */

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 
 import { IMAGE_SIZE, renderTextImage } from '../test/renderTextImage';
@@ -165,9 +166,15 @@ describe('the worker pool', () => {
     expect([codes[0], codes.at(-1)]).toEqual(['timeout', 'invalidImage']);
   });
 
-  test('lets the server exit cleanly on SIGTERM', async () => {
+  test('finishes a request in progress, then exits, on SIGTERM', async () => {
     server = await startServerProcess(VARIABLES);
+    const request = postImage(server.url, receipt);
+    while (!server.logLines.join().includes('incoming request')) {
+      await setTimeout(5);
+    }
 
-    expect(await server.stop()).toBe(0);
+    const exitCode = await server.stop();
+
+    expect([(await request).status, exitCode]).toEqual([200, 0]);
   });
 });

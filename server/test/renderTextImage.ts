@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 export const IMAGE_SIZE = { width: 600, height: 400 };
-export const LINE_SPACING_PX = 60;
+const LINE_SPACING_PX = 60;
 
 /** A font from npm, so that the image does not depend on system fonts. */
 const FONT = {
@@ -9,7 +9,7 @@ const FONT = {
   fontfile: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
 };
 
-/** Returns a PNG file. The top left of line `index` is at (1, index + 1) × `LINE_SPACING_PX`. */
+/** Returns a PNG file of `lines`, which are Pango markup. */
 export function renderTextImage(lines: string[]): Promise<Buffer> {
   const layers = lines.map((text, index) => ({
     input: { text: { text, ...FONT, rgba: true } },

@@ -18,6 +18,8 @@ export function createErrorHandler(bodyTooLargeCode: RequestErrorCode): ErrorHan
     if (cause !== undefined) {
       request.log.error({ err: cause }, message);
     }
+    // Fastify would close the connection mid-upload, and the client would miss the response.
+    reply.removeHeader('connection');
     reply.code(statusCode).send({ code, message });
   };
 }

@@ -5,7 +5,7 @@ import type { Settings } from '../readSettings';
 const UPLOAD_TIMEOUT_MS = 30_000;
 
 export function createServer(settings: Settings): FastifyInstance {
-  return fastify({
+  const server = fastify({
     logger: {
       level: settings.logLevel,
       // The default also logs the client's address and the query.
@@ -14,4 +14,12 @@ export function createServer(settings: Settings): FastifyInstance {
     trustProxy: settings.trustedProxies,
     requestTimeout: UPLOAD_TIMEOUT_MS,
   });
+
+  // During shutdown, a connection that stayed open after its response would delay the exit.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
+  return server;
 }

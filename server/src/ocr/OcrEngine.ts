@@ -1,7 +1,7 @@
 import type { Rectangle } from './geometry';
 
 /** One occurrence of `number`, in fractions of the image as displayed after EXIF orientation. */
-export interface NumberRegion extends Rectangle {
+interface NumberRegion extends Rectangle {
   number: string;
 }
 

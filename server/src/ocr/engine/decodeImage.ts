@@ -5,7 +5,7 @@ import type { Result } from '../../../../src/domain/Result';
 import { MAX_IMAGE_PIXELS } from '../../limits';
 import { convertToImage } from './sharpConversion';
 
-export type ImageErrorCode = 'invalidImage' | 'tooManyPixels';
+type ImageErrorCode = 'invalidImage' | 'tooManyPixels';
 
 const MAX_SIDE_PX = 2000;
 
@@ -19,7 +19,10 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 
-/** Decodes a JPEG, PNG or WebP file as a viewer displays it, reduced to fit `MAX_SIDE_PX`. */
+/**
+ * Decodes a JPEG, PNG or WebP file as a viewer displays it, reduced to fit `MAX_SIDE_PX`. Calls
+ * `freeMemory` before it decodes a large progressive file.
+ */
 export async function decodeImage(
   file: Uint8Array,
   freeMemory: () => Promise<void>,

@@ -17,7 +17,7 @@ const QUARTER_TURN = Math.PI / 2;
 const SAMPLE_ASPECT_RATIO = 4;
 const CLASSIFIER_SAMPLE_COUNT = 12;
 const RECOGNIZER_SAMPLE_COUNT = 4;
-const MIN_CLASSIFIER_CONFIDENCE = 0.8;
+const MIN_CLASSIFIER_AGREEMENT = 0.8;
 
 /** A narrower outline may be one upright character as well as a sideways word. */
 const MIN_WORD_ASPECT_RATIO = 2;
@@ -58,7 +58,7 @@ async function findCandidateAngles(models: OcrModels, image: Image, quads: Quad[
     uprightScores.push(result?.label === 'upright' ? 1 : 0);
   }
   const uprightShare = getMean(uprightScores);
-  if (Math.max(uprightShare, 1 - uprightShare) < MIN_CLASSIFIER_CONFIDENCE) {
+  if (Math.max(uprightShare, 1 - uprightShare) < MIN_CLASSIFIER_AGREEMENT) {
     return [axisAngle, axisAngle + Math.PI];
   }
   return [uprightShare > 0.5 ? axisAngle : axisAngle + Math.PI];

@@ -13,11 +13,10 @@ export function convertToToken(phrase: string): string {
 }
 
 function getSuccessorProbabilities(phrase: string): [successor: string, probability: number][] {
+  const ownClasses = PHRASE_CLASS_NAMES.filter((name) => PHRASE_CLASSES[name].includes(phrase));
   const weights = new Map<string, number>();
   let totalWeight = 0;
-  for (const ownClass of PHRASE_CLASS_NAMES.filter((name) =>
-    PHRASE_CLASSES[name].includes(phrase),
-  )) {
+  for (const ownClass of ownClasses) {
     for (const successorClass of PHRASE_CLASS_NAMES) {
       const successors = PHRASE_CLASSES[successorClass];
       const classWeight = SUCCESSORS[ownClass][successorClass] ?? 0;

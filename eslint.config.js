@@ -40,7 +40,12 @@ const INTL_MEMBERS_MISSING_IN_HERMES = [
   'Segmenter',
   'supportedValuesOf',
 ];
-const METHODS_MISSING_IN_HERMES = ['toSorted', 'groupBy'];
+const METHODS_MISSING_IN_HERMES = ['toSorted', 'groupBy', 'formatRange'];
+const DATE_METHODS_UNRELIABLE_IN_HERMES = [
+  'formatToParts',
+  'toLocaleDateString',
+  'toLocaleTimeString',
+];
 
 const PHYSICAL_STYLE_KEY = '/^(left|right|(margin|padding|border\\w*)(Left|Right)\\w*)$/';
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
@@ -108,6 +113,10 @@ module.exports = defineConfig([
           object: 'Intl',
           property,
           message: 'Hermes does not implement it.',
+        })),
+        ...DATE_METHODS_UNRELIABLE_IN_HERMES.map((property) => ({
+          property,
+          message: 'Use formatDate, which corrects the output of Hermes.',
         })),
         ...METHODS_MISSING_IN_HERMES.map((property) => ({
           property,

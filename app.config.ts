@@ -94,6 +94,7 @@ const config: ExpoConfig = {
     // Auto Backup would upload invoices to Google Drive, and About says that they stay on the phone.
     allowBackup: false,
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [
       language === 'sr' ? 'sr-Latn' : language,

@@ -62,7 +62,8 @@ export function ExpressionLine({
     >
       <View
         accessible
-        role="slider"
+        // iOS does not make `role="slider"` adjustable.
+        accessibilityRole="adjustable"
         aria-label={t('calculator.expression')}
         aria-valuetext={joinGlyphs(glyphs.filter(({ endIndex }) => endIndex <= cursorIndex))}
         accessibilityActions={CURSOR_ACTIONS}

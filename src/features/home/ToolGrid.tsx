@@ -18,7 +18,7 @@ export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openTool = useOpenTool();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {TOOL_IDS.map((tool) => (
@@ -26,7 +26,7 @@ export function ToolGrid(): ReactElement {
           key={tool}
           label={t(`tools.${tool}`)}
           onPress={() => openTool(tool)}
-          style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
+          style={[styles.tile, { width, backgroundColor: colors.surface }]}
         >
           <IconTile {...TOOL_APPEARANCES[tool]} />
           <Text variant="label" style={styles.name}>

@@ -62,7 +62,7 @@ export function QuestionBlank({
 }
 
 const styles = StyleSheet.create({
-  blank: { flexGrow: 1, flexBasis: '52%', maxWidth: '60%', minHeight: 52 },
-  ownLine: { flexBasis: '85%', maxWidth: '100%' },
+  blank: { flexGrow: 1, width: '52%', maxWidth: '60%', minHeight: 52 },
+  ownLine: { width: '85%', maxWidth: '100%' },
   suffix: { paddingHorizontal: 7 },
 });

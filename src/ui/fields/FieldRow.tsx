@@ -33,12 +33,15 @@ export function FieldRow({
 }: FieldRowProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [trailingWidth, setTrailingWidth] = useState(0);
   const variant = value === '' ? 'body' : 'header';
   const { fontSize, fullWidth, onLayout } = useFittedFontSize(
     value || (inputProps.placeholder ?? ''),
     MIN_FONT_SIZE,
     TYPOGRAPHY[variant].fontSize,
   );
+  // Yoga gives a row that has a growing child all of the available width, unless its width is set.
+  const valueLineWidth = Math.max(MIN_INPUT_WIDTH, fullWidth) + trailingWidth;
   return (
     <View style={styles.container}>
       <Pressable
@@ -50,7 +53,7 @@ export function FieldRow({
         <Text aria-hidden color={isFocused ? 'primary' : 'text'} style={styles.label}>
           {label}
         </Text>
-        <View style={styles.valueLine}>
+        <View style={[styles.valueLine, { width: valueLineWidth }]}>
           <Input
             ref={input}
             label={label}
@@ -62,17 +65,22 @@ export function FieldRow({
             onLayout={onLayout}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, { fontSize, width: Math.max(MIN_INPUT_WIDTH, fullWidth) }]}
+            style={[styles.input, { fontSize }]}
             {...inputProps}
           />
-          {typeof suffix === 'string' ? (
-            <Text aria-hidden variant="caption" color="textMuted">
-              {suffix}
-            </Text>
-          ) : (
-            suffix
-          )}
-          {accessory && <View style={styles.accessory}>{accessory}</View>}
+          <View
+            onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+            style={Boolean(suffix || accessory) && styles.trailing}
+          >
+            {typeof suffix === 'string' ? (
+              <Text aria-hidden variant="caption" color="textMuted">
+                {suffix}
+              </Text>
+            ) : (
+              suffix
+            )}
+            {accessory && <View style={styles.accessory}>{accessory}</View>}
+          </View>
         </View>
       </Pressable>
       <FieldMessage errorMessage={errorMessage} hint={hint} style={styles.message} />
@@ -91,8 +99,9 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   label: { maxWidth: '100%', paddingVertical: 4 },
-  valueLine: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  valueLine: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  trailing: { paddingStart: 6, flexDirection: 'row', alignItems: 'center', gap: 6 },
   accessory: { marginStart: -4, marginEnd: -10 },
-  input: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  input: { flex: 1, width: 0, minHeight: MIN_TOUCH_SIZE },
   message: { marginTop: -6, paddingBottom: 10 },
 });

@@ -87,8 +87,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 8,
   },
-  content: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
-  fullWidth: { flexBasis: '100%' },
+  // React Native ignores a change of `flexBasis` after the first layout, so these set `width`.
+  content: { flexGrow: 1, width: 100, minWidth: 0 },
+  fullWidth: { width: '100%' },
   input: { width: '100%', minHeight: 44 },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   message: { paddingTop: 6, paddingHorizontal: 16 },

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardToolbar } from 'react-native-keyboard-controller';
 
 /** Adds or replaces the overlay with this `id`. A null `content` removes it. */
 type SetOverlay = (id: string, content: ReactNode) => void;
@@ -42,7 +43,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
-          {content}
+          {/* The group keeps Previous and Next from reaching the fields behind the overlay. */}
+          <KeyboardToolbar.Group style={styles.content}>{content}</KeyboardToolbar.Group>
         </View>
       ))}
     </OverlayContext>

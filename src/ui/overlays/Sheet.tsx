@@ -62,15 +62,16 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const paddingBottom = useIsKeyboardVisible() ? KEYBOARD_TOOLBAR_HEIGHT : insets.bottom;
   const { gesture, dragStyle } = useDragToClose(onClose);
+  // A slide ends at the position measured at its start, so the sliding view must never resize.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + CARD_GAP }]}
+    <Animated.View
+      entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+      exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+      style={styles.slide}
     >
-      <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-        exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-        style={[styles.frame, isFullHeight && styles.fill]}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + CARD_GAP }]}
       >
         <Animated.View
           role="dialog"
@@ -78,6 +79,7 @@ function SheetPanel({
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
+            isFullHeight && styles.fill,
             { backgroundColor: colors.background, borderColor: colors.border, paddingBottom },
             dragStyle,
           ]}
@@ -105,8 +107,8 @@ function SheetPanel({
             </ScrollView>
           )}
         </Animated.View>
-      </Animated.View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
@@ -120,16 +122,17 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  slide: { flex: 1, pointerEvents: 'box-none' },
   container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  frame: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   panel: {
-    flexGrow: 1,
     flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     borderTopWidth: 1,
     borderTopStartRadius: 28,
     borderTopEndRadius: 28,

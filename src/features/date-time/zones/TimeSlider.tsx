@@ -33,7 +33,8 @@ export function TimeSlider({ wallTime, onChange }: TimeSliderProps): ReactElemen
   return (
     <View
       accessible
-      role="slider"
+      // iOS does not make `role="slider"` adjustable.
+      accessibilityRole="adjustable"
       aria-label={t('zones.slider')}
       aria-valuetext={formatClockTime(wallTime)}
       accessibilityActions={ADJUST_ACTIONS}

@@ -70,7 +70,10 @@ test('returns to the current time', async () => {
 test('moves the rows with the slider', async () => {
   await openDateTime('Zones');
 
-  await runAccessibilityAction(screen.getByRole('slider', { name: 'Time of day' }), 'increment');
+  await runAccessibilityAction(
+    screen.getByRole('adjustable', { name: 'Time of day' }),
+    'increment',
+  );
 
   expect(queryRow('Tokyo')).toHaveAccessibleName('Tokyo, 00:00, Sat, next day · 14 h ahead');
 });

@@ -36,3 +36,12 @@ test('a later write does not store the values of a failed one', async () => {
   const rows = await database.get('settings').query().unsafeFetchRaw();
   expect(rows).toMatchObject([{ theme: 'dark', next_invoice_sequence: 1 }]);
 });
+
+test('refuses a row that Android could not read back', async () => {
+  const database = await createTestDatabase();
+
+  const write = updateSettings(database, { defaultSellerAddress: 'a'.repeat(2_100_000) });
+
+  await expect(write).rejects.toThrow('in table "settings" exceeds');
+  expect(await readSettings(database)).toMatchObject({ defaultSellerAddress: '' });
+});

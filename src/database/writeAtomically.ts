@@ -1,5 +1,8 @@
 import type { Database, Model } from '@nozbe/watermelondb';
 
+/** Android cannot read a row over 2 MB, and one UTF-16 code unit takes up to 3 bytes. */
+const MAX_ROW_LENGTH = 500_000;
+
 /** The columns that `Row` adds to `Model`. */
 type Fields<Row extends Model> = Omit<Row, keyof Model>;
 
@@ -48,11 +51,20 @@ function createWriteBatch(database: Database, changes: PendingChange[]): WriteBa
   };
 }
 
+function checkRowLength({ _raw: raw, table }: Model): void {
+  const rowLength = Object.values(raw).join('').length;
+  if (rowLength > MAX_ROW_LENGTH) {
+    throw new Error(`Row length ${rowLength} in table "${table}" exceeds ${MAX_ROW_LENGTH}`);
+  }
+}
+
 /** WatermelonDB changes its cached records before the write, and leaves them changed if it fails. */
 async function commitChanges(database: Database, changes: PendingChange[]): Promise<void> {
   const snapshots = changes.map(({ record }) => ({ record, raw: { ...record._raw } }));
   try {
-    await database.batch(changes.map(({ prepare }) => prepare()));
+    const records = changes.map(({ prepare }) => prepare());
+    records.forEach(checkRowLength);
+    await database.batch(records);
   } catch (error) {
     for (const { record, raw } of snapshots) {
       record._raw = raw;

@@ -1,7 +1,9 @@
 import { createTestDatabase } from '../../../test/createTestDatabase';
+import { writeAtomically } from '../writeAtomically';
 import {
   addHistoryEntry,
   clearHistory,
+  createHistoryRecord,
   deleteHistoryEntry,
   listHistoryEntries,
   restoreHistoryEntry,
@@ -83,4 +85,15 @@ test('clears every entry', async () => {
   await clearHistory(database);
 
   expect(await listResults()).toEqual([]);
+});
+
+test('clears a history that is longer than one batch', async () => {
+  const database = await createTestDatabase();
+  await writeAtomically(database, (batch) =>
+    Array.from({ length: 2001 }, () => createHistoryRecord(batch, ENTRIES[0])),
+  );
+
+  await clearHistory(database);
+
+  expect(await listHistoryEntries(database)).toEqual([]);
 });

@@ -5,6 +5,9 @@ import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { writeAtomically, type WriteBatch } from '../writeAtomically';
 import { HISTORY_TABLE, HistoryEntryModel } from './HistoryEntryModel';
 
+/** On Android, WatermelonDB takes time quadratic in the number of records that it has loaded. */
+const DELETE_BATCH_SIZE = 1000;
+
 export interface HistoryFilter {
   limit?: number;
   tool?: ToolId;
@@ -101,6 +104,9 @@ export function deleteHistoryEntry(database: Database, id: string): Promise<void
   return deleteMatchingEntries(database, Q.where('id', id));
 }
 
-export function clearHistory(database: Database): Promise<void> {
-  return deleteMatchingEntries(database);
+export async function clearHistory(database: Database): Promise<void> {
+  const entryCount = await queryHistory(database).fetchCount();
+  for (let deletedCount = 0; deletedCount < entryCount; deletedCount += DELETE_BATCH_SIZE) {
+    await deleteMatchingEntries(database, Q.sortBy('created_at'), Q.take(DELETE_BATCH_SIZE));
+  }
 }

@@ -22,7 +22,7 @@ captureState('history-swiped', async (app) => {
 
 captureState('history-no-matches', async (app, t) => {
   await openHistory(app, 'history');
-  await app.enterText(t('history.search'), '000');
+  await app.enterText(t('history.search'), 'qqq');
 });
 
 captureState('history-menu', async (app) => {

@@ -5,6 +5,8 @@ import { rowStyles } from './rowStyles';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 44;
+
 interface ListRowProps extends Omit<TouchableProps, 'label' | 'children' | 'style'> {
   title: string;
   subtitle?: string;
@@ -30,7 +32,9 @@ export function ListRow({
     >
       {leading}
       <View style={rowStyles.fill}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'label' : 'bodyStrong'}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textMuted">
             {subtitle}

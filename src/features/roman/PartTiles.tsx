@@ -7,6 +7,8 @@ import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/colors';
 import { LEFT_TO_RIGHT, RADII } from '../../ui/theme/metrics';
 
+const MAX_SINGLE_ROW_COUNT = 7;
+
 /** Shows each symbol above its value. */
 export function PartTiles({
   parts,
@@ -18,7 +20,12 @@ export function PartTiles({
   return (
     <View style={[styles.tiles, LEFT_TO_RIGHT]}>
       {parts.map(({ symbol, value }, index) => (
-        <Card key={index} accessible aria-label={`${symbol} = ${value}`} style={styles.tile}>
+        <Card
+          key={index}
+          accessible
+          aria-label={`${symbol} = ${value}`}
+          style={[styles.tile, parts.length <= MAX_SINGLE_ROW_COUNT && styles.stretchedTile]}
+        >
           <Text variant="heading" color={color}>
             {symbol}
           </Text>
@@ -33,10 +40,9 @@ export function PartTiles({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  stretchedTile: { flexGrow: 1, maxWidth: 96 },
   tile: {
-    flexGrow: 1,
-    minWidth: 40,
-    maxWidth: 96,
+    minWidth: 41,
     paddingHorizontal: 2,
     paddingVertical: 12,
     borderRadius: RADII.button,

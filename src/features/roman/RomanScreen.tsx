@@ -46,6 +46,7 @@ export function RomanScreen({ route }: StackScreenProps<'roman'>): ReactElement 
       <HeroField
         label={t('roman.input')}
         value={text}
+        placeholder="XIV"
         onChangeText={setText}
         errorMessage={errorCode && t(`roman.errors.${errorCode}`)}
         autoFocus={route.params?.inputs === undefined}

@@ -67,6 +67,27 @@ test('gives one tax row for each rate, however the rate was typed', () => {
 });
 
 test.each([
+  ['quantity', { quantity: '3' }, 'USD', false, '36.00'],
+  ['unit price', { unitPrice: '20' }, 'USD', false, '48.00'],
+  ['tax rate', { taxPercent: '10' }, 'USD', false, '22.00'],
+  ['discount', { discountPercent: '50' }, 'USD', false, '12.00'],
+  ['currency', {}, 'JPY', false, '24'],
+  ['tax mode', {}, 'USD', true, '20.00'],
+])(
+  'recalculates a cached line for another %s',
+  (_name, changes, currency, pricesIncludeTax, expected) => {
+    const line = createLine('2', '10', '20', '0');
+    calculateInvoiceTotals([line], 'USD');
+
+    const totals = calculateInvoiceTotals([{ ...line, ...changes }], currency, {
+      pricesIncludeTax,
+    });
+
+    expect(totals.total).toBe(expected);
+  },
+);
+
+test.each([
   ['1', '14.19'],
   ['50', '14.191'],
 ])('the price with tax of %s × 12.34 at 15 percent is %s', (quantity, expected) => {

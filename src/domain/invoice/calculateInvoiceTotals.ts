@@ -1,15 +1,9 @@
 import { getMinorUnitDigits, isCurrencyCode } from '../money/currencies';
 import { Decimal } from '../numbers/Decimal';
+import { roundLine, type LineAmounts, type RoundedLine } from './roundLine';
 
 /** Keeps a draft readable, so that the user can choose another currency for it. */
 const WITHDRAWN_CURRENCY_DIGITS = 2;
-
-export interface LineAmounts {
-  quantity: string;
-  unitPrice: string;
-  taxPercent: string;
-  discountPercent?: string;
-}
 
 /** Amounts are decimal strings with every minor unit digit. */
 export interface InvoiceTotals {
@@ -22,29 +16,15 @@ export interface InvoiceTotals {
   total: string;
 }
 
-interface RoundedLine {
-  taxPercent: string;
-  net: Decimal;
-  gross: Decimal;
-}
-
-function roundLine(line: LineAmounts, digitCount: number, pricesIncludeTax: boolean): RoundedLine {
-  const taxPercent = new Decimal(line.taxPercent);
-  const taxFactor = taxPercent.plus(100).dividedBy(100);
-  const discountFactor = new Decimal(100).minus(line.discountPercent ?? 0).dividedBy(100);
-  const amount = discountFactor.times(line.quantity).times(line.unitPrice);
-  const gross = (pricesIncludeTax ? amount : amount.times(taxFactor)).toDecimalPlaces(digitCount);
-  const net = (pricesIncludeTax ? gross.dividedBy(taxFactor) : amount).toDecimalPlaces(digitCount);
-  return { taxPercent: taxPercent.toFixed(), net, gross };
-}
-
 function sumLines(lines: RoundedLine[], digitCount: number) {
-  const net = lines.reduce((sum, line) => sum.plus(line.net), new Decimal(0));
-  const gross = lines.reduce((sum, line) => sum.plus(line.gross), new Decimal(0));
+  const toAmount = (minorUnits: bigint) =>
+    new Decimal(`${minorUnits}e-${digitCount}`).toFixed(digitCount);
+  const net = lines.reduce((sum, line) => sum + line.netMinorUnits, 0n);
+  const gross = lines.reduce((sum, line) => sum + line.grossMinorUnits, 0n);
   return {
-    netAmount: net.toFixed(digitCount),
-    taxAmount: gross.minus(net).toFixed(digitCount),
-    grossAmount: gross.toFixed(digitCount),
+    netAmount: toAmount(net),
+    taxAmount: toAmount(gross - net),
+    grossAmount: toAmount(gross),
   };
 }
 
@@ -60,7 +40,7 @@ export function calculateInvoiceTotals(
   const digitCount = isCurrencyCode(currency)
     ? getMinorUnitDigits(currency)
     : WITHDRAWN_CURRENCY_DIGITS;
-  const roundedLines = lines.map((line) => roundLine(line, digitCount, pricesIncludeTax));
+  const roundedLines = lines.map((line) => roundLine(line, { digitCount, pricesIncludeTax }));
   const taxRows = [...new Set(roundedLines.map(({ taxPercent }) => taxPercent))]
     .sort((first, second) => new Decimal(first).comparedTo(second))
     .map((taxPercent) => {
@@ -70,7 +50,7 @@ export function calculateInvoiceTotals(
     });
   const { netAmount, taxAmount, grossAmount } = sumLines(roundedLines, digitCount);
   return {
-    lineTotals: roundedLines.map(({ gross }) => gross.toFixed(digitCount)),
+    lineTotals: roundedLines.map(({ total }) => total),
     subtotal: netAmount,
     taxRows,
     taxAmount,

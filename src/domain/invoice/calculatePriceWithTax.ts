@@ -1,6 +1,7 @@
 import { getMinorUnitDigits } from '../money/currencies';
 import { Decimal } from '../numbers/Decimal';
-import { calculateInvoiceTotals, type LineAmounts } from './calculateInvoiceTotals';
+import { calculateInvoiceTotals } from './calculateInvoiceTotals';
+import type { LineAmounts } from './roundLine';
 
 /**
  * Converts the unit price of `line` to one that includes tax, with the fewest decimals that leave

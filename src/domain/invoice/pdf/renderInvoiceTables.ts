@@ -2,7 +2,7 @@ import { formatNumber, MINUS_SIGN } from '../../numbers/formatNumber';
 import { html, type Html } from '../../text/html';
 import type { InvoiceLine } from '../Invoice';
 import type { InvoiceSnapshot } from '../InvoiceSnapshot';
-import { listPrintedLines, type PrintedLine } from '../listPrintedLines';
+import { toPrintedLine, type PrintedLine } from '../toPrintedLine';
 import { isolateFigures } from './isolateFigures';
 
 /** When the figure columns hold more characters than this, the table uses a smaller font. */
@@ -49,7 +49,7 @@ function listFigureColumns(lines: PrintedLine[], snapshot: InvoiceSnapshot): Fig
 }
 
 export function renderLineTable(invoiceLines: InvoiceLine[], snapshot: InvoiceSnapshot): Html {
-  const lines = listPrintedLines(invoiceLines, snapshot.totals);
+  const lines = invoiceLines.map((line, index) => toPrintedLine(line, index, snapshot.totals));
   const columns = listFigureColumns(lines, snapshot);
   const figuresLength = columns
     .map(({ formatCell }) => Math.max(...lines.map((line) => formatCell(line).length)))

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { createRecordId } from '../../../database/invoices/draftOperations';
 import { calculateInvoiceTotals } from '../../../domain/invoice/calculateInvoiceTotals';
 import { MAX_LINE_COUNT, type Draft } from '../../../domain/invoice/Invoice';
-import { listPrintedLines, type PrintedLine } from '../../../domain/invoice/listPrintedLines';
 import { spellInvoiceTotal } from '../../../domain/invoice/spellInvoiceTotal';
+import type { PrintedLine } from '../../../domain/invoice/toPrintedLine';
 import { ActionRow } from '../../../ui/ActionRow';
 import { SwipeableRow } from '../../../ui/SwipeableRow';
 import { Text } from '../../../ui/Text';
@@ -32,18 +32,14 @@ interface DraftEditorProps {
 function calculateFigures(draft: Draft) {
   const { lines, currency, pricesIncludeTax } = draft;
   const totals = calculateInvoiceTotals(lines, currency, { pricesIncludeTax });
-  return {
-    totals,
-    printedLines: listPrintedLines(lines, totals),
-    spelling: spellInvoiceTotal(totals.total, draft),
-  };
+  return { totals, spelling: spellInvoiceTotal(totals.total, draft) };
 }
 
 export function DraftEditor({ draft, isStored, receivedPrice }: DraftEditorProps): ReactElement {
   const { t } = useTranslation();
   const { showError } = useInvoiceWrite();
   const { editDraft, isSaved } = useDraftEdit(draft, isStored);
-  const { totals, printedLines, spelling } = useMemo(() => calculateFigures(draft), [draft]);
+  const { totals, spelling } = useMemo(() => calculateFigures(draft), [draft]);
   const [selection, setSelection] = useState<LineSelection | null>(() =>
     receivedPrice === undefined ? null : { lineId: createRecordId(), receivedPrice },
   );
@@ -89,7 +85,8 @@ export function DraftEditor({ draft, isStored, receivedPrice }: DraftEditorProps
           </>
         }
         parties={<DraftParties draft={draft} editDraft={editDraft} />}
-        lines={printedLines}
+        lines={draft.lines}
+        totals={totals}
         renderLine={renderLine}
         addLineRow={
           <ActionRow

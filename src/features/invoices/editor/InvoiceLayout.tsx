@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { PrintedLine } from '../../../domain/invoice/listPrintedLines';
+import type { InvoiceTotals } from '../../../domain/invoice/calculateInvoiceTotals';
+import type { InvoiceLine } from '../../../domain/invoice/Invoice';
+import { toPrintedLine, type PrintedLine } from '../../../domain/invoice/toPrintedLine';
 import { RowGroupItem } from '../../../ui/Card';
 import { Screen } from '../../../ui/screen/Screen';
 import { StackHeader } from '../../../ui/screen/StackHeader';
@@ -15,7 +17,8 @@ interface InvoiceLayoutProps {
   title: string;
   headerActions: ReactNode;
   parties: ReactNode;
-  lines: PrintedLine[];
+  lines: InvoiceLine[];
+  totals: InvoiceTotals;
   renderLine: (line: PrintedLine, lineIndex: number) => ReactNode;
   /** The last row of the card of lines. */
   addLineRow?: ReactNode;
@@ -29,6 +32,7 @@ export function InvoiceLayout({
   headerActions,
   parties,
   lines,
+  totals,
   renderLine,
   addLineRow,
   buttons,
@@ -44,7 +48,7 @@ export function InvoiceLayout({
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={!addLineRow && index === lines.length - 1}>
-            {renderLine(item, index)}
+            {renderLine(toPrintedLine(item, index, totals), index)}
           </RowGroupItem>
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../common/formatting/useFormatters';
 import type { IssuedInvoice } from '../../../domain/invoice/Invoice';
-import { listPrintedLines } from '../../../domain/invoice/listPrintedLines';
 import { Badge } from '../../../ui/Badge';
 import { RowGroup } from '../../../ui/Card';
 import { ValueRow } from '../../../ui/ValueRow';
@@ -35,7 +34,8 @@ export function IssuedInvoiceView({ invoice }: { invoice: IssuedInvoice }): Reac
           <PartyRow partyRole="client" party={invoice.client} />
         </RowGroup>
       }
-      lines={listPrintedLines(invoice.lines, snapshot.totals)}
+      lines={invoice.lines}
+      totals={snapshot.totals}
       renderLine={(line) => <LineRow line={line} currency={currency} />}
       buttons={<ExportButton invoice={invoice} getSnapshot={() => snapshot} />}
     >

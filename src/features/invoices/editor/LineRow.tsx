@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../common/formatting/useFormatters';
-import type { PrintedLine } from '../../../domain/invoice/listPrintedLines';
+import type { PrintedLine } from '../../../domain/invoice/toPrintedLine';
 import type { RowAccessibilityProps } from '../../../ui/SwipeableRow';
 import { AmountRow } from '../AmountRow';
 

@@ -9,6 +9,7 @@ import type { ToolResult } from '../result-actions/ToolResult';
 interface MoneyToolScreenProps {
   title: string;
   tabs?: ReactNode;
+  contentKey?: string;
   footer?: ReactNode;
   resultLabel: string;
   /** Its `numericValue` is an amount of `currency`. */

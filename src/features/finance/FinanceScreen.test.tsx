@@ -35,3 +35,23 @@ test('a received value opens Tax with that amount', async () => {
 
   expect(readFields().Amount).toBe('250.000');
 });
+
+test('a pressed sub-tab stays mounted, so that it keeps the screen reader focus', async () => {
+  const loanTab = screen.getByRole('tab', { name: 'Loan' });
+
+  await pressTab('Loan');
+
+  expect(loanTab).toBeOnTheScreen();
+});
+
+test.each(['Zakat', 'Tax', 'Loan'])(
+  'the sectionId of a search result opens %s',
+  async (tabName) => {
+    await pressButton('Back');
+    await enterText('Calculate or search', tabName);
+
+    await pressButton(`${tabName}, Finance`);
+
+    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  },
+);

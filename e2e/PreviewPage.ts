@@ -7,7 +7,7 @@ import { createI18n } from '../src/i18n/createI18n';
 const EXPECTED_MESSAGE = /Simulated failure|Reduced motion setting is enabled/;
 
 /** Drives the browser preview. Controls are found by role and accessible name. */
-export class PreviewPage {
+class PreviewPage {
   constructor(page, language) {
     this.page = page;
     this.language = language;

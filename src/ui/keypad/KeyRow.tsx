@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KEY_GAP, LEFT_TO_RIGHT } from '../theme/metrics';
 
-export const MIN_KEY_HEIGHT = 36;
+const MIN_KEY_HEIGHT = 36;
 
 /** A row of keys that is `height` tall and shrinks to `MIN_KEY_HEIGHT` when space is short. */
 export function KeyRow({ height, children }: PropsWithChildren<{ height: number }>): ReactElement {

@@ -5,7 +5,7 @@ import { assertExponentInRange, MIN_RESULT_EXPONENT } from './magnitudeLimits';
 import type { Precision } from './Precision';
 import { getMagnitudeLog, isExact, isZero, type Approximation, type Real } from './Real';
 
-export const RESULT_DIGITS = 15;
+const RESULT_DIGITS = 15;
 
 /** Prints an exponent from 1E15 upward, where plain digits would not all be significant. */
 const ResultDecimal = Decimal.clone({

@@ -19,4 +19,6 @@ export interface Report {
   steps?: ReportRow[];
   /** Printed in the PDF only. */
   table?: ReportTable;
+  /** A closing paragraph, printed in the PDF only. */
+  note?: { title: string; text: string };
 }

@@ -54,6 +54,7 @@ export function renderReportHtml(
     <table>${otherResults.map(renderRow)}</table>
     ${renderSection(labels.inputs, report.inputs)}
     ${renderSection(labels.steps, report.steps ?? [])}
-    ${report.table === undefined ? null : renderTable(report.table)}`;
+    ${report.table === undefined ? null : renderTable(report.table)}
+    ${report.note === undefined ? null : html`<h2>${report.note.title}</h2><p>${report.note.text}</p>`}`;
   return renderPrintDocument({ title: report.title, language, pageSize, styles: STYLES, body });
 }

@@ -59,16 +59,13 @@ function createReport(solution: Solution, context: SummaryContext): Report {
   };
   return {
     title: t(`engineering.calculators.${calculatorId}`),
-    inputs: [
-      ...(variantRow ? [variantRow] : []),
-      ...inputIds.map(createRow),
-      {
-        label: t('engineering.assumptionsTitle'),
-        value: t(`engineering.assumptions.${calculatorId}`),
-      },
-    ],
+    inputs: [...(variantRow ? [variantRow] : []), ...inputIds.map(createRow)],
     results: [createRow(targetId), ...outputIds.filter((id) => id !== targetId).map(createRow)],
     steps: listSteps(solution, context),
+    note: {
+      title: t('engineering.assumptionsTitle'),
+      text: t(`engineering.assumptions.${calculatorId}`),
+    },
   };
 }
 

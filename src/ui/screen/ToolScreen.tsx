@@ -15,6 +15,8 @@ interface ToolScreenProps {
   headerActions?: ReactNode;
   /** Sub-tabs, which stay fixed below the header. */
   tabs?: ReactNode;
+  /** A new value mounts the content anew at its top, and leaves the header and `tabs` mounted. */
+  contentKey?: string;
   /** The answer in one line: pinned while the keyboard is open, and announced when typing pauses. */
   resultSummary?: ResultSummary;
   /** Set it to false when the result card itself stays in view above the keyboard. */
@@ -28,6 +30,7 @@ export function ToolScreen({
   title,
   headerActions,
   tabs,
+  contentKey,
   resultSummary,
   isResultPinned = true,
   footer,
@@ -43,7 +46,9 @@ export function ToolScreen({
       <StackHeader title={title} actions={headerActions} />
       {tabs && <View style={styles.tabs}>{tabs}</View>}
       {isKeyboardVisible && isResultPinned && resultSummary && <PinnedResult {...resultSummary} />}
-      <ScreenScrollView bottomInset={footer ? 0 : insets.bottom}>{children}</ScreenScrollView>
+      <ScreenScrollView key={contentKey} bottomInset={footer ? 0 : insets.bottom}>
+        {children}
+      </ScreenScrollView>
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
           {footer}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../test/fakes/createFakeServices';
-import { renderApp } from '../test/renderApp';
+import { renderApp, restartApp } from '../test/renderApp';
 import { pressButton } from '../test/userActions';
 
 describe('when the database fails to open once', () => {
@@ -39,4 +39,28 @@ test('a render error shows the recovery screen', async () => {
   await renderApp({ services });
 
   expect(screen.getByRole('heading')).toHaveTextContent('Something went wrong');
+});
+
+describe('on a device in Arabic', () => {
+  let services;
+
+  beforeEach(() => {
+    services = createFakeServices();
+    services.localization.setDeviceLocale({ languageTags: ['ar-SA'] });
+  });
+
+  test('the first launch mirrors the layout', async () => {
+    await renderApp({ services });
+
+    expect(services.layoutDirection.direction).toBe('rtl');
+  });
+
+  test('a reload that leaves the direction unchanged is not repeated', async () => {
+    services.layoutDirection.reloadWithDirection = jest.fn();
+    await renderApp({ services });
+
+    await restartApp(services);
+
+    expect(services.layoutDirection.reloadWithDirection).toHaveBeenCalledTimes(1);
+  });
 });

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minHeight: 60,
-    paddingStart: 12,
-    paddingEnd: 6,
+    paddingStart: 10,
+    paddingEnd: 3,
     paddingVertical: 6,
     borderRadius: RADII.key,
     flexDirection: 'row',

@@ -94,3 +94,20 @@ test('About shows the installed version', async () => {
 
   expect(screen.getByText('Version 1.0.0 (1)')).toBeOnTheScreen();
 });
+
+test('a change of language applies at once', async () => {
+  await openSettings();
+
+  await pickOption('Interface language', 'Deutsch');
+
+  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeSelected();
+});
+
+test('the language survives a restart', async () => {
+  const services = await openSettings();
+  await pickOption('Interface language', 'Deutsch');
+
+  await restartApp(services);
+
+  expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen();
+});

@@ -34,6 +34,11 @@ captureState('words-invalid', (app) => enterNumber(app, '1234567890123456'));
 
 captureState('words-longest', (app) => enterAmount(app, '-777777777777777.77', 'de', 'BAM'));
 
+captureState('words-compound', async (app, t) => {
+  await enterAmount(app, '888888', 'fi', 'EUR');
+  await app.pressTab(t('numberWords.styles.upper'));
+});
+
 captureState('words-cheque', async (app, t) => {
   await enterAmount(app, '3500', 'ar', 'SAR');
   await app.pressTab(t('numberWords.styles.cheque'));

@@ -8,6 +8,7 @@ import type { WordsLanguage } from '../../domain/languages/Language';
 import { getNativeLanguageName } from '../../domain/languages/languageNames';
 import { IconButton } from '../../ui/IconButton';
 import { rowStyles } from '../../ui/rowStyles';
+import { SpellingText } from './SpellingText';
 import { WordsText } from './WordsText';
 
 interface AlsoInRowProps {
@@ -26,9 +27,11 @@ export function AlsoInRow({ language, words }: AlsoInRowProps): ReactElement {
         <WordsText language={language} variant="caption" color="textMuted">
           {languageName}
         </WordsText>
-        <WordsText selectable language={language} color={words === null ? 'textMuted' : 'text'}>
-          {words ?? '–'}
-        </WordsText>
+        <SpellingText
+          words={words ?? '–'}
+          language={language}
+          color={words === null ? 'textMuted' : 'text'}
+        />
       </View>
       <IconButton
         icon={Copy}

@@ -189,3 +189,22 @@ describe('Also in', () => {
     ]);
   });
 });
+
+describe('a German compound', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await openWithNumber('1234');
+    await pickOption('Language', 'Deutsch');
+  });
+
+  test('can wrap between its parts', () => {
+    expect(screen.getByText('eintausend\u00adzweihundert\u00advierunddreißig')).toBeVisible();
+  });
+
+  test('is copied as one word', async () => {
+    await pressButton('Copy');
+
+    expect(await services.clipboard.readText()).toBe('eintausendzweihundertvierunddreißig');
+  });
+});

@@ -82,6 +82,10 @@ captureSection('difference-gap', DIFFERENCE, async (app, t) => {
   await pickValue(app, t('dateDifference.endTime'), '01:30');
 });
 
+captureSection('difference-send-to', DIFFERENCE, (app, t) =>
+  app.pressButton(t('resultActions.sendTo')),
+);
+
 captureSection('weekend', DIFFERENCE, (app, t) => app.pressButton(t('dateDifference.weekend')));
 
 for (const [name, amount] of Object.entries({ empty: '', filled: '45', invalid: '9999999' })) {

@@ -8,9 +8,17 @@ import {
   returnToForeground,
 } from '../../../test/dateTimeActions';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { US_DEVICE_LOCALE } from '../../../test/fakes/FakeLocalization';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import { flushPendingWork, pressButton, pressTab } from '../../../test/userActions';
-import { addReminder } from '../../database/reminders/reminderOperations';
+import {
+  enterText,
+  flushPendingWork,
+  pressButton,
+  pressButtons,
+  pressTab,
+} from '../../../test/userActions';
+import { serializeBackup } from '../../domain/backup/Backup';
+import { createDefaultSettings } from '../../domain/settings/createDefaultSettings';
 
 let services, scheduler;
 
@@ -74,13 +82,20 @@ test('schedules a lost notification on launch', async () => {
   expect(await advanceMinutes(services, 2)).toEqual(['Call']);
 });
 
-test('schedules a reminder that is written outside Schedule, as by a restore', async () => {
+test('schedules a reminder that is restored from a backup', async () => {
+  const scheduledAt = services.clock.timestamp + 60_000;
+  services.textFiles.pickedText = serializeBackup({
+    settings: createDefaultSettings(US_DEVICE_LOCALE),
+    preferences: [],
+    history: [],
+    invoices: [],
+    reminders: [{ id: 'reminder1', title: 'Call', zone: 'UTC', scheduledAt, createdAt: 0 }],
+  });
   scheduler.permission = 'granted';
   await renderApp({ services });
-  const scheduledAt = services.clock.timestamp + 60_000;
+  await pressTab('Settings');
 
-  void addReminder(services.database, { title: 'Call', zone: 'UTC', scheduledAt, createdAt: 0 });
-  await flushPendingWork();
+  await pressButtons('Restore backup', 'Restore');
 
   expect(await advanceMinutes(services, 1)).toEqual(['Call']);
 });
@@ -112,4 +127,15 @@ test('returns to Schedule on a second tap, from another sub-tab', async () => {
   await tapNotification();
 
   expect(screen.getByRole('tab', { name: 'Schedule' })).toBeSelected();
+});
+
+test('keeps an unsaved "Remind me" draft on a tap', async () => {
+  await openDateTime('Zones', services);
+  await pressButton('Remind me');
+  await enterText('Title', 'Call');
+
+  await tapNotification();
+  await pressButton('Save');
+
+  expect(queryRow('Call')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import type { NotificationPermission } from '../../services/NotificationSchedule
 import { useServices } from '../../services/ServicesContext';
 import { useDatabase } from '../database/DatabaseContext';
 import { useDateTimeFormatters } from '../formatting/useDateTimeFormatters';
+import { useLifecycleListener } from '../lifecycle/useLifecycleListener';
 import { createSerialRunner } from './createSerialRunner';
 import { reconcileReminders } from './reconcileReminders';
 
@@ -18,7 +19,7 @@ export interface Reconciliation {
 /** Reconciles on launch, on return to the foreground and after each write to the reminders. */
 export function useReconciliation(): Reconciliation {
   const { t } = useTranslation();
-  const { appLifecycle, clock, notificationScheduler: scheduler } = useServices();
+  const { clock, notificationScheduler: scheduler } = useServices();
   const database = useDatabase();
   const { formatZonedTime } = useDateTimeFormatters();
   const [runSerially] = useState(createSerialRunner);
@@ -43,16 +44,7 @@ export function useReconciliation(): Reconciliation {
       .subscribe(runReconciliation);
     return () => subscription.unsubscribe();
   }, [database, runReconciliation]);
-
-  useEffect(
-    () =>
-      appLifecycle.addListener((state) => {
-        if (state === 'foreground') {
-          runReconciliation();
-        }
-      }),
-    [appLifecycle, runReconciliation],
-  );
+  useLifecycleListener('foreground', runReconciliation);
 
   return useMemo(() => ({ status, runReconciliation }), [status, runReconciliation]);
 }

@@ -6,6 +6,7 @@ import { restartApp } from '../../../../test/renderApp';
 import {
   pickOption,
   pressButton,
+  pressButtons,
   pressElement,
   pressTab,
   toggleSwitch,
@@ -60,6 +61,14 @@ test('includes the end date on request', async () => {
   expect(screen.getByLabelText('Business days')).toHaveAccessibilityValue({ text: '5' });
 });
 
+test('sends the business-day count to another tool', async () => {
+  await openWithDates('2027-01-03', '2027-01-08');
+
+  await pressButtons('Send to', 'Number to Words');
+
+  expect(screen.getByText('four')).toBeVisible();
+});
+
 test('remembers a changed weekend', async () => {
   const services = await openDateTime('Difference');
   await toggleWeekendDays('Friday', 'Sunday');
@@ -68,7 +77,7 @@ test('remembers a changed weekend', async () => {
   await pressButton('Date & Time');
   await pressTab('Difference');
 
-  expect(screen.getByLabelText('Weekend')).toHaveAccessibilityValue({ text: 'Fri, Sat' });
+  expect(screen.getByLabelText('Weekend')).toHaveAccessibilityValue({ text: 'Fri · Sat' });
 });
 
 test('keeps one business day in the week', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
 import { ResultActions } from '../../../common/result-actions/ResultActions';
+import { SendToButton } from '../../../common/result-actions/SendToButton';
 import type { WallTime } from '../../../domain/zones/WallTime';
 import { Badge } from '../../../ui/Badge';
 import { RowGroup } from '../../../ui/Card';
@@ -57,7 +58,11 @@ export function BetweenSection({ tabs, form }: DifferenceSectionProps): ReactEle
       </View>
       <View style={styles.figures}>
         <Figure label={t('dateDifference.elapsed')} value={result?.elapsedText} />
-        <Figure label={t('dateDifference.units.businessDays')} value={result?.businessDaysText} />
+        {/* Send to is beside the count that it sends, which is not the card's main figure. */}
+        <View style={styles.businessDays}>
+          <Figure label={t('dateDifference.units.businessDays')} value={result?.businessDaysText} />
+          <SendToButton result={result} />
+        </View>
       </View>
     </ResultCard>
   );
@@ -111,6 +116,14 @@ export function BetweenSection({ tabs, form }: DifferenceSectionProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 16,
+    rowGap: 8,
+  },
+  figure: { flexShrink: 1 },
+  businessDays: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
 });

@@ -78,7 +78,8 @@ export function createBetweenResult(
   const dayCounts = countBusinessDays(start.date, end.date, inputs);
   const durationText = formatters.formatDuration(dayCount, remainingMinutes);
   const elapsedText = formatters.formatMinutes(elapsedMinutes);
-  const businessDaysText = formatters.formatNumber(String(dayCounts.businessDayCount));
+  const businessDayCount = String(dayCounts.businessDayCount);
+  const businessDaysText = formatters.formatNumber(businessDayCount);
   const steps = [
     {
       label: t('dateDifference.businessDaysStep'),
@@ -93,6 +94,7 @@ export function createBetweenResult(
     businessDaysText,
     steps,
     copyText: durationText,
+    numericValue: businessDayCount,
     calculation: { tool: 'date', inputs, result: `P${dayCount}DT${remainingMinutes}M` },
     createReport: () => ({
       title: t('tools.date'),

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { Touchable, type TouchableProps } from '../../../ui/Touchable';
 import { PickerPrompt, type PickerField } from '../../../common/pickers/PickerPrompt';
+import { Touchable, type TouchableProps } from '../../../ui/Touchable';
 
 interface PickerButtonProps extends PickerField, Pick<TouchableProps, 'style' | 'hitSlop'> {
   /** The formatted value, which a screen reader speaks. */

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
+import type { PickerField } from '../../../common/pickers/PickerPrompt';
 import type { WallTime } from '../../../domain/zones/WallTime';
 import { FieldMessage } from '../../../ui/fields/FieldMessage';
 import { rowStyles } from '../../../ui/rowStyles';
@@ -9,7 +10,6 @@ import { Text } from '../../../ui/Text';
 import { GUTTER, KEY_GAP, MIN_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { PickerButton } from './PickerButton';
-import type { PickerField } from '../../../common/pickers/PickerPrompt';
 
 const CHIP_HIT_SLOP = 3;
 
@@ -93,7 +93,13 @@ export function WallTimeChips({
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: KEY_GAP },
   label: { flexGrow: 1, maxWidth: '100%' },
-  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
   chip: {
     minHeight: MIN_TOUCH_SIZE - 2 * CHIP_HIT_SLOP,
     paddingHorizontal: 12,

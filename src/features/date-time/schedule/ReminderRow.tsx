@@ -8,14 +8,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
 import type { Reminder } from '../../../domain/reminders/Reminder';
-import { convertTime } from '../../../domain/zones/convertTime';
 import { normalizeZone } from '../../../domain/zones/zoneRules';
 import { IconTile } from '../../../ui/IconTile';
 import { rowStyles } from '../../../ui/rowStyles';
 import { SwipeableRow } from '../../../ui/SwipeableRow';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { useDeviceZone } from '../useDeviceZone';
+import { useLocalTimeText } from '../useLocalTimeText';
 
 interface ReminderRowProps {
   reminder: Reminder;
@@ -32,14 +31,8 @@ export function ReminderRow({
   onDelete,
 }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatClockTime, formatWallTime, formatZonedTime } = useDateTimeFormatters();
-  const local = convertTime(scheduledAt, normalizeZone(zone), useDeviceZone());
-  const formatLocalTime = local.dayShift === 0 ? formatClockTime : formatWallTime;
-  const zonedText = formatZonedTime(scheduledAt, { zone });
-  const localText =
-    local.minutesAhead === 0
-      ? undefined
-      : t('reminders.localTime', { time: formatLocalTime(local.wallTime) });
+  const zonedText = useDateTimeFormatters().formatZonedTime(scheduledAt, { zone });
+  const localText = useLocalTimeText(scheduledAt, normalizeZone(zone));
 
   return (
     <SwipeableRow

@@ -14,6 +14,7 @@ import { ResultThemeProvider, useTheme } from '../../../ui/theme/ThemeContext';
 import { Touchable } from '../../../ui/Touchable';
 import { LocationPicker } from '../fields/LocationPicker';
 import { PickerButton } from '../fields/PickerButton';
+import { useLocalTimeText } from '../useLocalTimeText';
 import { TimeSlider } from './TimeSlider';
 import type { ZonesForm } from './useZonesForm';
 
@@ -26,6 +27,7 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
   const { source, wallTime } = form.inputs;
   const dateText = formatIsoDate(wallTime.date, 'full');
   const timeText = formatClockTime(wallTime);
+  const localTimeText = useLocalTimeText(form.timestamp, source.zone);
 
   return (
     <ResultThemeProvider>
@@ -66,7 +68,7 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
             onChange={(time) => form.setWallTime({ date: wallTime.date, time })}
             style={styles.time}
           >
-            <FittedText isTabular>{timeText}</FittedText>
+            <FittedText>{timeText}</FittedText>
           </PickerButton>
           <View style={styles.zone}>
             <Chip
@@ -78,6 +80,11 @@ export function SourceCard({ form }: { form: ZonesForm }): ReactElement {
           </View>
         </View>
         <TimeSlider wallTime={wallTime} onChange={form.setWallTime} />
+        {localTimeText !== undefined && (
+          <Text variant="captionStrong" color="accent" style={styles.localTime}>
+            {localTimeText}
+          </Text>
+        )}
       </View>
       {isZonePickerOpen && (
         <LocationPicker
@@ -101,9 +108,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  date: { flex: 1 },
+  date: { flex: 1, paddingVertical: 10 },
   dateText: { flexShrink: 1 },
-  timeLine: { marginTop: -6 },
-  time: { flex: 1, minHeight: 50, justifyContent: 'center' },
-  zone: { maxWidth: '52%' },
+  timeLine: { marginTop: -6, flexWrap: 'wrap' },
+  time: { flex: 1, minWidth: 130, minHeight: 50, justifyContent: 'center' },
+  zone: { maxWidth: '100%' },
+  localTime: { paddingBottom: 12 },
 });

@@ -12,6 +12,7 @@ import { KEY_GAP } from '../../../ui/theme/metrics';
 import { HourStripLegend } from './HourStrip';
 import { TargetListSheet } from './TargetListSheet';
 import { TargetRow } from './TargetRow';
+import { useTargetAnnouncement } from './useTargetAnnouncement';
 import type { ZonesForm } from './useZonesForm';
 
 export function TargetList({ form }: { form: ZonesForm }): ReactElement {
@@ -23,6 +24,7 @@ export function TargetList({ form }: { form: ZonesForm }): ReactElement {
     () => listHourTimestamps(wallTime.date, source.zone),
     [wallTime.date, source.zone],
   );
+  useTargetAnnouncement(form);
 
   function deleteTarget(target: ZoneLocation) {
     const index = targets.indexOf(target);

@@ -8,10 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
 import { getLocationKey, type ZoneLocation } from '../../../domain/zones/ZoneLocation';
 import { RowGroup } from '../../../ui/Card';
+import { FittedText } from '../../../ui/FittedText';
 import { IconButton } from '../../../ui/IconButton';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { rowStyles } from '../../../ui/rowStyles';
-import { Text } from '../../../ui/Text';
+import { TYPOGRAPHY } from '../../../ui/theme/typography';
 
 interface TargetListSheetProps {
   targets: ZoneLocation[];
@@ -39,9 +40,13 @@ export function TargetListSheet({
     const name = formatLocation(target);
     return (
       <View key={getLocationKey(target)} style={[rowStyles.row, styles.row]}>
-        <Text variant="bodyStrong" style={rowStyles.fill}>
+        <FittedText
+          variant="bodyStrong"
+          minFontSize={TYPOGRAPHY.bodyStrong.fontSize}
+          style={rowStyles.fill}
+        >
           {name}
-        </Text>
+        </FittedText>
         <IconButton
           icon={ArrowUp}
           label={`${t('common.moveUp')}, ${name}`}

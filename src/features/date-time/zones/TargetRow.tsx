@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFormatters';
 import { convertTime } from '../../../domain/zones/convertTime';
@@ -12,12 +12,16 @@ import { RowGroup } from '../../../ui/Card';
 import { SwipeableRow } from '../../../ui/SwipeableRow';
 import { Text } from '../../../ui/Text';
 import { GUTTER, KEY_GAP } from '../../../ui/theme/metrics';
+import { getMaxFontScale, TYPOGRAPHY } from '../../../ui/theme/typography';
 import { Touchable } from '../../../ui/Touchable';
 import { describeConversion } from './describeConversion';
 import { HourStrip } from './HourStrip';
 import type { ZonesForm } from './useZonesForm';
 
 const NO_TIME = '--:--';
+
+/** At a font scale of 1. With less room for the name, the time moves to its own line. */
+const MIN_LOCATION_WIDTH = 110;
 
 interface TargetRowProps {
   target: ZoneLocation;
@@ -35,6 +39,8 @@ export function TargetRow({
   onDelete,
 }: TargetRowProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const nameScale = Math.min(fontScale, getMaxFontScale(TYPOGRAPHY.bodyStrong.fontSize));
   const formatters = useDateTimeFormatters();
   const conversion =
     timestamp === null ? null : convertTime(timestamp, inputs.source.zone, target.zone);
@@ -58,7 +64,7 @@ export function TargetRow({
             style={styles.row}
           >
             <View style={styles.summary}>
-              <View style={styles.location}>
+              <View style={[styles.location, { minWidth: MIN_LOCATION_WIDTH * nameScale }]}>
                 <Text variant="bodyStrong">{name}</Text>
                 <Text variant="caption" color="textMuted">
                   {description}
@@ -87,7 +93,7 @@ export function TargetRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 10, gap: 4 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: KEY_GAP },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: KEY_GAP },
   location: { flex: 1 },
   time: { fontSize: 28, fontWeight: '600' },
 });

@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   advanceMinutes,
   openDateTime,
   pickValue,
   queryRow,
+  returnToForeground,
 } from '../../../../test/dateTimeActions';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { restartApp } from '../../../../test/renderApp';
 import {
+  advanceTime,
   enterText,
   pickOption,
   pressButton,
@@ -58,6 +61,15 @@ test('advances with the clock', async () => {
   expect(queryRow('London')).toHaveAccessibleName(/14:42/);
 });
 
+test('reads the clock on return to the foreground', async () => {
+  const services = await openDateTime('Zones');
+  services.clock.timestamp += 5 * 60_000;
+
+  await returnToForeground(services);
+
+  expect(queryRow('London')).toHaveAccessibleName(/14:46/);
+});
+
 test('returns to the current time', async () => {
   await openDateTime('Zones');
   await pickValue('Time', '18:00');
@@ -92,6 +104,26 @@ test('says when a zone is on the previous day', async () => {
   await pickOption('Time zone, New York', 'Auckland');
 
   expect(queryRow('London')).toHaveAccessibleName('London, 14:41, Fri, previous day · 13 h behind');
+});
+
+test('shows the time of the device under a source in another zone', async () => {
+  await openDateTime('Zones');
+
+  await pickOption('Time zone, New York', 'Karachi');
+  await pickValue('Time', '23:00');
+
+  expect(screen.getByText('Your time: 13:00')).toBeVisible();
+});
+
+test('announces the converted times', async () => {
+  await openDateTime('Zones');
+
+  await pickValue('Time', '06:00');
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'London 11:00, Dubai 15:00, Tokyo 20:00',
+  );
 });
 
 test('remembers the order of the zones', async () => {

@@ -10,7 +10,7 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { ToolScreen } from '../../../ui/screen/ToolScreen';
 import { ClockChangeNotice } from '../fields/ClockChangeNotice';
 import { LocationPicker } from '../fields/LocationPicker';
-import { ReminderEditor } from '../schedule/ReminderEditor';
+import type { ReminderDraft } from '../schedule/useReminderForm';
 import { createZonesResult } from './createZonesResult';
 import { SourceCard } from './SourceCard';
 import { TargetList } from './TargetList';
@@ -19,14 +19,13 @@ import type { ZonesForm } from './useZonesForm';
 interface ZonesSectionProps {
   tabs: ReactElement;
   form: ZonesForm;
-  onReminderSaved: () => void;
+  onRemind: (draft: ReminderDraft) => void;
 }
 
-export function ZonesSection({ tabs, form, onReminderSaved }: ZonesSectionProps): ReactElement {
+export function ZonesSection({ tabs, form, onRemind }: ZonesSectionProps): ReactElement {
   const { t } = useTranslation();
   const result = createZonesResult(form, useDateTimeFormatters(), t);
-  const [openSheet, setOpenSheet] = useState<'zonePicker' | 'reminderEditor' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isZonePickerOpen, setIsZonePickerOpen] = useState(false);
   const { source, wallTime, targets } = form.inputs;
 
   return (
@@ -40,12 +39,14 @@ export function ZonesSection({ tabs, form, onReminderSaved }: ZonesSectionProps)
             variant="secondary"
             icon={Plus}
             label={t('zones.add')}
-            onPress={() => setOpenSheet('zonePicker')}
+            onPress={() => setIsZonePickerOpen(true)}
           />
           <Button
             icon={Bell}
             label={t('zones.remindMe')}
-            onPress={() => setOpenSheet('reminderEditor')}
+            onPress={() =>
+              onRemind({ location: source, wallTime: form.isFollowingClock ? undefined : wallTime })
+            }
           />
         </ButtonRow>
       }
@@ -53,19 +54,12 @@ export function ZonesSection({ tabs, form, onReminderSaved }: ZonesSectionProps)
       <SourceCard form={form} />
       <ClockChangeNotice wallTime={wallTime} zone={source.zone} onChange={form.setWallTime} />
       <TargetList form={form} />
-      {openSheet === 'zonePicker' && (
+      {isZonePickerOpen && (
         <LocationPicker
           title={t('zones.add')}
           selectedLocations={targets}
           onSelect={(target) => form.insertTarget(target, 0)}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'reminderEditor' && (
-        <ReminderEditor
-          draft={{ location: source, wallTime: form.isFollowingClock ? undefined : wallTime }}
-          onSaved={onReminderSaved}
-          onClose={closeSheet}
+          onClose={() => setIsZonePickerOpen(false)}
         />
       )}
     </ToolScreen>

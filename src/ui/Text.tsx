@@ -12,6 +12,8 @@ import {
   type TextVariant,
 } from './theme/typography';
 
+const SOFT_HYPHEN = '\u00ad';
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -30,10 +32,12 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const { fontSize = 0 } = StyleSheet.flatten([TYPOGRAPHY[variant], style]);
-  const isTallScript =
-    typeof textProps.children === 'string' && TALL_SCRIPT.test(textProps.children);
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
+  const isTallScript = TALL_SCRIPT.test(text);
   return (
     <NativeText
+      // Android breaks at a soft hyphen only while hyphenation is on.
+      android_hyphenationFrequency={text.includes(SOFT_HYPHEN) ? 'normal' : 'none'}
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[
         TYPOGRAPHY[variant],

@@ -2,7 +2,7 @@ import { removeDirectionMarks } from '../domain/text/directionMarks';
 
 /** Advance widths of Inter SemiBold in em, rounded up. */
 const NARROW_CHARACTER = /[.,:;'!()\s/Iijlrtf]/;
-const WIDE_CHARACTER = /[%@MWmw\u2e80-\uffef]/;
+const WIDE_CHARACTER = /[%@MWmw\u0633-\u0636\u2e80-\uffef]/;
 const NARROW_WIDTH_EM = 0.34;
 const WIDE_WIDTH_EM = 1;
 const CAPITAL_WIDTH_EM = 0.74;

@@ -25,7 +25,12 @@ export function ResultLine({ outcome }: { outcome: CalculatorOutcome }): ReactEl
   useAnnouncement(outcome.status === 'incomplete' ? undefined : text);
   return (
     <View accessible aria-label={t('common.result')} aria-valuetext={text} style={styles.line}>
-      <FittedText align="end" color={OUTCOME_COLORS[outcome.status]} minFontSize={18}>
+      <FittedText
+        variant={outcome.status === 'error' ? 'title' : 'result'}
+        align="end"
+        color={OUTCOME_COLORS[outcome.status]}
+        minFontSize={18}
+      >
         {text}
       </FittedText>
     </View>

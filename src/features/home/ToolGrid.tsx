@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOpenTool } from '../../common/routes/useOpenTool';
 import { TOOL_APPEARANCES } from '../../common/tools/toolAppearances';
@@ -10,15 +10,13 @@ import { Text } from '../../ui/Text';
 import { KEY_GAP, RADII } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { Touchable } from '../../ui/Touchable';
-
-/** Above this font scale a name does not fit half of a phone's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.25;
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
 export function ToolGrid(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openTool = useOpenTool();
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const width = useIsTextLarge() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {TOOL_IDS.map((tool) => (

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -67,12 +67,18 @@ function SheetPanel({
     <Animated.View
       entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
       exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-      style={styles.slide}
+      style={styles.fill}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + CARD_GAP }]}
       >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -122,12 +128,10 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, pointerEvents: 'box-none' },
   container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,

@@ -57,7 +57,7 @@ export function ResultCard({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingVertical: 18, borderRadius: RADII.result, gap: 4 },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   // The prompt overlaps the body through a negative margin, so the taller one sets the height.
   layers: { flexDirection: 'row' },
   body: { width: '100%', gap: 10 },

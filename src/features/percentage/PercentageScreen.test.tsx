@@ -137,3 +137,12 @@ test('takes a value from another tool as the base', async () => {
 
   expect(screen.getByLabelText('Base value')).toHaveDisplayValue('80');
 });
+
+test('opens the mode chosen in the search', async () => {
+  await renderApp();
+  await enterText('Calculate or search', 'discount');
+
+  await pressButton('Discount, Percentage');
+
+  expect(screen.getByRole('radio', { name: 'Discount' })).toBeChecked();
+});

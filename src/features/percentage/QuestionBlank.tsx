@@ -13,15 +13,14 @@ import { useFittedFontSize } from '../../ui/useFittedFontSize';
 const MIN_FONT_SIZE = 10;
 const MAX_FONT_SIZE = 24;
 
-/** A longer value takes a line of its own. */
-const MAX_INLINE_VALUE_LENGTH = 12;
-
 interface QuestionBlankProps {
   label: string;
   field: NumberField;
   /** A percent sign or currency code. */
   suffix?: string;
   errorMessage?: string;
+  /** Takes a line of its own. */
+  isWide: boolean;
 }
 
 /** A number input inside a question. Its sign, digits and suffix always run left to right. */
@@ -30,6 +29,7 @@ export function QuestionBlank({
   field,
   suffix,
   errorMessage,
+  isWide,
 }: QuestionBlankProps): ReactElement {
   const { isRightToLeft } = useTheme();
   const { fontSize, onLayout } = useFittedFontSize(field.text, MIN_FONT_SIZE, MAX_FONT_SIZE);
@@ -44,7 +44,8 @@ export function QuestionBlank({
       style={[
         styles.blank,
         LEFT_TO_RIGHT,
-        field.text.length > MAX_INLINE_VALUE_LENGTH && styles.ownLine,
+        field.rules.allowsNegative && styles.signed,
+        isWide && styles.wide,
       ]}
       leading={field.rules.allowsNegative && <SignButton field={field} fieldLabel={label} />}
       trailing={
@@ -62,7 +63,8 @@ export function QuestionBlank({
 }
 
 const styles = StyleSheet.create({
-  blank: { flexGrow: 1, width: '52%', maxWidth: '60%', minHeight: 52 },
-  ownLine: { width: '85%', maxWidth: '100%' },
+  blank: { flexGrow: 1, width: '42%', minHeight: 52 },
+  signed: { width: '50%' },
+  wide: { width: '85%' },
   suffix: { paddingHorizontal: 7 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   PERCENTAGE_FIELD_IDS,
@@ -8,11 +8,13 @@ import {
 } from '../../domain/percentage/PercentageQuestion';
 import { Card } from '../../ui/Card';
 import { FieldMessage } from '../../ui/fields/FieldMessage';
-import { Text } from '../../ui/Text';
+import { parseQuestionLines, type QuestionLine } from './parseQuestionLines';
 import { QuestionBlank } from './QuestionBlank';
+import { QuestionWords } from './QuestionWords';
 import type { PercentageForm } from './usePercentageForm';
 
-const PLACEHOLDER = /({{\w+}})/;
+/** At normal text size. With a longer value, each input takes a line of its own. */
+const MAX_INLINE_VALUE_LENGTH = 12;
 
 interface QuestionCardProps {
   form: PercentageForm;
@@ -26,60 +28,50 @@ interface QuestionCardProps {
  */
 export function QuestionCard({ form, fieldError }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { mode, operation, currency, fields } = form;
   const fieldIds: readonly PercentageFieldId[] = PERCENTAGE_FIELD_IDS[mode];
   const suffixes: Partial<Record<PercentageFieldId, string>> = { percent: '%', price: currency };
   const template = t(`percentage.questions.${mode === 'addSubtract' ? operation : mode}`, {
     skipInterpolation: true,
   });
+  const lines = parseQuestionLines(template, fieldIds);
+  const inputLines = lines.filter((line) => line.fieldId !== undefined);
+  const hasLongValue = fieldIds.some(
+    (id) => fields[id].text.length * fontScale > MAX_INLINE_VALUE_LENGTH,
+  );
 
-  const getErrorMessage = (fieldId: PercentageFieldId) =>
-    fieldError?.fieldId === fieldId ? fieldError.message : fields[fieldId].errorMessage;
-
-  function renderSegment(segment: string, index: number) {
-    const fieldId = fieldIds.find((id) => segment === `{{${id}}}`);
+  function renderLine({ leadingText, fieldId, trailingText }: QuestionLine) {
     if (fieldId === undefined) {
-      return (
-        segment.trim() !== '' && (
-          <Text
-            key={index}
-            variant="heading"
-            style={[styles.words, index === 0 && styles.leadingWords]}
-          >
-            {segment.trim()}
-          </Text>
-        )
-      );
+      return <QuestionWords key={leadingText} text={leadingText} />;
     }
+    const field = fields[fieldId];
+    const errorMessage = fieldError?.fieldId === fieldId ? fieldError.message : field.errorMessage;
     return (
-      <QuestionBlank
-        key={fieldId}
-        label={t(`percentage.terms.${fieldId}`)}
-        field={fields[fieldId]}
-        suffix={suffixes[fieldId]}
-        errorMessage={getErrorMessage(fieldId)}
-      />
+      <View key={fieldId} style={styles.line}>
+        <View style={styles.segments}>
+          <QuestionWords
+            text={leadingText}
+            columnTexts={inputLines.map((line) => line.leadingText)}
+          />
+          <QuestionBlank
+            label={t(`percentage.terms.${fieldId}`)}
+            field={field}
+            suffix={suffixes[fieldId]}
+            errorMessage={errorMessage}
+            isWide={hasLongValue}
+          />
+          <QuestionWords
+            text={trailingText}
+            columnTexts={inputLines.map((line) => line.trailingText)}
+          />
+        </View>
+        <FieldMessage errorMessage={errorMessage} hint={field.hint} />
+      </View>
     );
   }
 
-  return (
-    <Card style={styles.card}>
-      {template.split('\n').map((line, lineIndex) => (
-        <View key={lineIndex} style={styles.line}>
-          <View style={styles.segments}>{line.split(PLACEHOLDER).map(renderSegment)}</View>
-          {fieldIds
-            .filter((fieldId) => line.includes(`{{${fieldId}}}`))
-            .map((fieldId) => (
-              <FieldMessage
-                key={fieldId}
-                errorMessage={getErrorMessage(fieldId)}
-                hint={fields[fieldId].hint}
-              />
-            ))}
-        </View>
-      ))}
-    </Card>
-  );
+  return <Card style={styles.card}>{lines.map(renderLine)}</Card>;
 }
 
 const styles = StyleSheet.create({
@@ -92,7 +84,4 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  words: { maxWidth: '100%', fontWeight: '500' },
-  // Aligns the inputs of lines that start with a short word.
-  leadingWords: { minWidth: 74 },
 });

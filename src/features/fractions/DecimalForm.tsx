@@ -22,11 +22,11 @@ export function DecimalForm({ ratio }: { ratio: Ratio }): ReactElement {
       : t('fractions.repeating', { decimal: leadingText + period, digits: period });
   return (
     <View accessible role="math" aria-label={spokenText} style={[styles.decimal, LEFT_TO_RIGHT]}>
-      <Text variant="header" style={styles.shrink}>
+      <Text variant="header" style={styles.digits}>
         {formatMath(leadingText)}
       </Text>
       {period !== '' && (
-        <View style={[styles.period, styles.shrink, { borderColor: colors.text }]}>
+        <View style={[styles.period, styles.digits, { borderColor: colors.text }]}>
           <Text variant="header">{period}</Text>
         </View>
       )}
@@ -37,5 +37,5 @@ export function DecimalForm({ ratio }: { ratio: Ratio }): ReactElement {
 const styles = StyleSheet.create({
   decimal: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   period: { marginTop: -1.5, borderTopWidth: 1.5 },
-  shrink: { flexShrink: 1 },
+  digits: { maxWidth: '100%' },
 });

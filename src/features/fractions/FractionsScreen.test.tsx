@@ -85,7 +85,7 @@ test('shares the problem with all three forms of the result', async () => {
   await pressButton('Share');
 
   expect(services.shareSheet.sharedTexts).toEqual([
-    'Fractions\n\nCalculation: 1/2 + 2/3\n\nResult: 7/6\nMixed number: 1 1/6\nDecimal: 1.16\u0305',
+    'Fractions\n\nCalculation: 1/2 + 2/3\n\nResult: 7/6\nMixed number: 1 1/6\nDecimal: 1.16, with 6 repeating',
   ]);
 });
 

@@ -6,17 +6,18 @@ import { getNumberInputProps } from '../../common/number-input/getNumberInputPro
 import { SignButton } from '../../common/number-input/SignButton';
 import type { FractionParts, OperandId } from '../../domain/fractions/FractionProblem';
 import { BoxedInput } from '../../ui/fields/BoxedInput';
-import { estimateTextWidth } from '../../ui/fitFontSize';
+import { estimateTextWidth, fitFontSize } from '../../ui/fitFontSize';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { getMaxFontScale } from '../../ui/theme/typography';
 import type { OperandFields } from './useOperandFields';
 
-const FONT_SIZES = { regular: 18, small: 11 };
+const MIN_FONT_SIZE = 11;
+const MAX_FONT_SIZE = 18;
 const BOX_PADDING = 12;
 
-/** The whole number and the longer part, side by side, fit a narrow phone up to this length. */
-const MAX_REGULAR_LENGTH = 17;
+/** The width that a narrow phone has for the whole number and the longer part, side by side. */
+const MAX_DIGITS_WIDTH = 215;
 
 interface OperandInputProps {
   operandId: OperandId;
@@ -30,9 +31,12 @@ export function OperandInput({ operandId, fields }: OperandInputProps): ReactEle
   const { fontScale } = useWindowDimensions();
   const { whole, numerator, denominator } = fields;
 
-  const length = whole.text.length + Math.max(numerator.text.length, denominator.text.length);
-  const baseFontSize = FONT_SIZES[length > MAX_REGULAR_LENGTH ? 'small' : 'regular'];
-  const fontSize = baseFontSize * Math.min(fontScale, getMaxFontScale(baseFontSize));
+  const scale = Math.min(fontScale, getMaxFontScale(MAX_FONT_SIZE));
+  const longerPart = numerator.text.length > denominator.text.length ? numerator : denominator;
+  const fontSize = fitFontSize(whole.text + longerPart.text, MAX_DIGITS_WIDTH, {
+    min: MIN_FONT_SIZE * scale,
+    max: MAX_FONT_SIZE * scale,
+  });
   const getBoxWidth = (text: string) =>
     Math.max(MIN_TOUCH_SIZE, estimateTextWidth(text, fontSize) + BOX_PADDING);
   const stackWidth = Math.max(getBoxWidth(numerator.text), getBoxWidth(denominator.text));

@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  secondaryForm: { flexShrink: 1, paddingBottom: 4, alignItems: 'flex-end' },
+  secondaryForm: { maxWidth: '100%', paddingBottom: 4, alignItems: 'flex-end' },
   mixedNumber: { maxWidth: '100%' },
 });

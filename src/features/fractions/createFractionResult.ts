@@ -14,7 +14,6 @@ import { toMixedNumber, type Ratio } from '../../domain/fractions/Ratio';
 import type { Report, ReportRow } from '../../domain/report/Report';
 
 const SENT_SIGNIFICANT_DIGITS = 40;
-const COMBINING_OVERLINE = '\u0305';
 
 export function describeStep(
   { kind, value, equations }: FractionStep,
@@ -37,11 +36,14 @@ function listResultRows(
   });
   const mixedNumber = toMixedNumber(ratio);
   const { leadingText, period } = formatExpansion(expandDecimal(ratio), numberFormat);
-  const decimalText = leadingText + period.replace(/\d/g, `$&${COMBINING_OVERLINE}`);
+  const decimal = formatMath(leadingText + period);
+  // The period is named in words, because some fonts draw a combining overline between two digits.
+  const decimalText =
+    period === '' ? decimal : t('fractions.repeating', { decimal, digits: period });
   return [
     createRow(t('common.result'), toTerm(ratio)),
     ...(mixedNumber ? [createRow(t('fractions.mixedNumber'), mixedNumber)] : []),
-    { label: t('fractions.decimal'), value: formatMath(decimalText) },
+    { label: t('fractions.decimal'), value: decimalText },
   ];
 }
 

@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NumberField } from '../../common/number-input/useNumberField';
 import type { ToolParams } from '../../common/routes/routes';
-import {
-  FRACTION_OPERATIONS,
-  type FractionProblem,
-  type OperandId,
-} from '../../domain/fractions/FractionProblem';
+import type { FractionProblem, OperandId } from '../../domain/fractions/FractionProblem';
 import type { Derivation } from '../../domain/fractions/fractionSteps';
 import { solveFractions } from '../../domain/fractions/solveFractions';
 import { readParts, useOperandFields, type OperandFields } from './useOperandFields';
@@ -24,12 +20,9 @@ export interface FractionsForm {
 
 export function useFractionsForm({
   inputs: savedProblem,
-  sectionId,
 }: ToolParams<'fraction'> = {}): FractionsForm {
   const { t } = useTranslation();
-  const [operation, setOperation] = useState(
-    savedProblem?.operation ?? FRACTION_OPERATIONS.find((id) => id === sectionId) ?? 'add',
-  );
+  const [operation, setOperation] = useState(savedProblem?.operation ?? 'add');
   const first = useOperandFields(savedProblem?.first);
   const second = useOperandFields(
     savedProblem?.operation === 'simplify' ? undefined : savedProblem?.second,

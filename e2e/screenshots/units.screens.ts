@@ -56,3 +56,8 @@ captureState('units-no-matches', async (app, t) => {
   await openPicker(app, 'length');
   await app.enterText(t('common.search'), 'xyz');
 });
+
+captureState('units-actions', async (app, t) => {
+  await openConverter(app, 'pressure');
+  await app.pressButton(t('resultActions.title'));
+});

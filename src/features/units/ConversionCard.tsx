@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { formatUnitDefinition } from '../../common/units/formatUnitDefinition';
@@ -13,14 +13,17 @@ import type { UnitId } from '../../domain/units/units';
 import { FittedText } from '../../ui/FittedText';
 import { Icon } from '../../ui/Icon';
 import { ResultCard } from '../../ui/result/ResultCard';
-import { rowStyles } from '../../ui/rowStyles';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatMixedQuantities } from './formatMixedQuantities';
+import { valueLineStyles } from './valueLineStyles';
 
 /** Extends the 18 pt line to 44 pt without reaching the unit chip above it. */
 const FORMULA_HIT_SLOP = { top: 6, bottom: 20, left: 12, right: 20 };
+
+/** Fits a long word at normal text size. */
+const MIN_MESSAGE_WIDTH = 120;
 
 interface DetailLineProps {
   conversion: Conversion;
@@ -73,6 +76,7 @@ export function ConversionCard({
   const formatters = useFormatters();
   const unitName = useUnitNames().getUnitName(unitId);
   const valueText = conversion && formatters.formatNumber(conversion.sixDigitValue);
+  const minMessageWidth = MIN_MESSAGE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   useAnnouncement(errorMessage ?? (valueText && `${unitName}, ${valueText}`));
   return (
     <ResultCard
@@ -85,17 +89,17 @@ export function ConversionCard({
       style={styles.card}
     >
       <View>
-        <View style={styles.valueLine}>
+        <View style={[valueLineStyles.line, styles.valueLine]}>
           {valueText === undefined ? (
             <Text
               variant="bodyStrong"
               color={errorMessage ? 'danger' : 'textMuted'}
-              style={rowStyles.fill}
+              style={[valueLineStyles.value, { width: minMessageWidth }]}
             >
               {errorMessage ?? t('units.prompt')}
             </Text>
           ) : (
-            <FittedText minFontSize={16} style={rowStyles.fill}>
+            <FittedText minFontSize={16} style={valueLineStyles.value}>
               {valueText}
             </FittedText>
           )}
@@ -112,7 +116,7 @@ export function ConversionCard({
 const styles = StyleSheet.create({
   card: { paddingTop: 20, paddingBottom: 12, gap: 0 },
   definition: { flexShrink: 1 },
-  valueLine: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  valueLine: { minHeight: 52 },
   detailLine: { minHeight: 18, flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   detail: { maxWidth: '100%' },

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { LEFT_TO_RIGHT } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useFittedFontSize } from '../../ui/useFittedFontSize';
+import { valueLineStyles } from './valueLineStyles';
 
 const MIN_FONT_SIZE = 15;
 const MAX_FONT_SIZE = 34;
@@ -31,7 +32,7 @@ export function InputLine({ input }: { input: KeypadInput }): ReactElement {
       aria-label={t('units.value')}
       aria-valuetext={text}
       onLayout={onLayout}
-      style={styles.frame}
+      style={[valueLineStyles.value, styles.frame]}
     >
       <View
         style={[
@@ -62,7 +63,7 @@ export function InputLine({ input }: { input: KeypadInput }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row' },
+  frame: { flexDirection: 'row' },
   words: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', borderRadius: 6 },
   word: { maxWidth: '100%' },
 });

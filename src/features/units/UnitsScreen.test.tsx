@@ -78,6 +78,14 @@ test('shows the formula with the value filled in', async () => {
   expect(screen.getByText('−4 × 1.8 + 32 = 24.8 °F')).toBeVisible();
 });
 
+test('marks a rounded result in the formula', async () => {
+  await openCategory('Length');
+
+  await pressButton('Formula');
+
+  expect(screen.getByText('1 ÷ 0.3048 ≈ 3.280839895 ft')).toBeVisible();
+});
+
 test.each([
   ['That is below absolute zero', 'Temperature', ['Minus', '2', '7', '4']],
   ['Zero has no equivalent in this unit', 'Fuel economy', ['0']],
@@ -167,4 +175,13 @@ test('fills the value from another tool', async () => {
   await pressButton('Unit Converter');
 
   expect(screen.getByLabelText('Value')).toHaveAccessibilityValue({ text: '1,994' });
+});
+
+test('opens the category chosen in the search', async () => {
+  await renderApp();
+  await enterText('Calculate or search', 'density');
+
+  await pressButton('Density, Unit Converter');
+
+  expect(screen.getByRole('radio', { name: 'Density' })).toBeChecked();
 });

@@ -13,6 +13,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { InputLine } from './InputLine';
+import { valueLineStyles } from './valueLineStyles';
 
 interface ValueCardProps {
   input: KeypadInput;
@@ -55,7 +56,7 @@ export function ValueCard({
           {getNote()}
         </Text>
       </View>
-      <View style={styles.valueLine}>
+      <View style={[valueLineStyles.line, styles.valueLine]}>
         <InputLine input={input} />
         <UnitButton label={t('units.fromUnit')} unitId={unitId} onPress={onUnitPress} />
       </View>
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   label: { maxWidth: '100%' },
-  valueLine: { minHeight: 42, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  valueLine: { minHeight: 42 },
 });

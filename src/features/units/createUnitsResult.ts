@@ -30,12 +30,10 @@ function createReport(
 ): Report {
   const { t, language, numberFormat, formatMath } = context;
   const { getUnitName } = getUnitNames(language, t);
-  const resultText = formatQuantity(
-    roundToTenDigits(conversion.unroundedValue),
-    pair.toUnitId,
-    context,
-  );
-  const formula = `${formatConversionFormula(value, pair, numberFormat)} = ${resultText}`;
+  const tenDigitValue = roundToTenDigits(conversion.unroundedValue);
+  const resultText = formatQuantity(tenDigitValue, pair.toUnitId, context);
+  const relation = conversion.unroundedValue.equals(tenDigitValue) ? '=' : '≈';
+  const formula = `${formatConversionFormula(value, pair, numberFormat)} ${relation} ${resultText}`;
   const mixedText = formatMixedQuantities(conversion, context);
   const mixedNames = conversion.mixedQuantities?.map(({ unitId }) => getUnitName(unitId)) ?? [];
   return {

@@ -1,3 +1,4 @@
+import { getQuantity } from '../../src/domain/engineering/quantities';
 import { getVariantKind } from '../../src/domain/engineering/rearrangementChoices';
 import { captureState } from './captureState';
 
@@ -52,7 +53,7 @@ for (const [stateName, { calculatorId, variantId, targetId, values }] of Object.
       await app.selectOption(t(`engineering.quantities.${targetId}`));
     }
     for (const [quantityId, text] of Object.entries(values)) {
-      const name = t(`engineering.quantities.${quantityId}`);
+      const name = new RegExp(`\\(${getQuantity(quantityId).symbol}\\)`);
       await app.page.getByRole('textbox', { name }).fill(text);
     }
   });
@@ -66,4 +67,9 @@ captureState('engineering-materials', async (app, t) => {
 captureState('engineering-units', async (app, t) => {
   await openCalculator(app, t, 'ohm');
   await app.page.getByRole('button', { name: 'Ω' }).click();
+});
+
+captureState('engineering-variants', async (app, t) => {
+  await openCalculator(app, t, 'ohm');
+  await app.pressButton(t('engineering.knownValues'));
 });

@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { useFormatters } from '../formatting/useFormatters';
 import { useUnitNames } from './useUnitNames';
 
-export interface UnitButtonProps {
+interface UnitButtonProps {
   /** A screen reader speaks it before the unit's name: "Force, Newtons". */
   label: string;
   unitId: UnitId;
@@ -14,7 +14,7 @@ export interface UnitButtonProps {
   onPress: () => void;
 }
 
-/** A chip that shows a unit's symbol. `UnitChip` adds the picker. */
+/** A chip that shows a unit's symbol. */
 export function UnitButton({ label, unitId, size, onPress }: UnitButtonProps): ReactElement {
   const { formatMath } = useFormatters();
   const { getUnitName } = useUnitNames();

@@ -2,7 +2,10 @@ import { Decimal } from '../numbers/Decimal';
 import { roundToTenDigits } from '../units/unitRounding';
 import { convertFromSi, convertToSi, type QuantityUnitId } from './quantityUnits';
 
-/** Typical linear expansion coefficients near 20 °C, per kelvin. A value identifies its material. */
+/**
+ * Typical linear expansion coefficients near 20 °C, per kelvin, from the sources in
+ * docs/engineering.md. A value identifies its material, so each must be unique.
+ */
 const EXPANSION_COEFFICIENTS = {
   steel: '12e-6',
   stainlessSteel: '17.3e-6',
@@ -11,9 +14,9 @@ const EXPANSION_COEFFICIENTS = {
   copper: '16.5e-6',
   brass: '19e-6',
   titanium: '8.6e-6',
-  concrete: '10e-6',
+  concrete: '9.8e-6',
   glass: '9e-6',
-  pvc: '70e-6',
+  pvc: '52e-6',
 };
 
 /** Fewer than a converted coefficient has, so that its rounding error drops out. */

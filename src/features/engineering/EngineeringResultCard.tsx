@@ -11,7 +11,6 @@ import { roundToSixDigits, roundToTenDigits } from '../../domain/units/unitRound
 import { FittedText } from '../../ui/FittedText';
 import { ResultCard } from '../../ui/result/ResultCard';
 import { Text } from '../../ui/Text';
-import { TYPOGRAPHY } from '../../ui/theme/typography';
 import { formatQuantityLabel } from './formatQuantityLabel';
 import { LossBar } from './LossBar';
 import { OutputRow } from './OutputRow';
@@ -54,10 +53,14 @@ export function EngineeringResultCard({
       footer={<ResultActions result={result} />}
     >
       <View>
-        <FittedText style={styles.value}>{valueText ?? ' '}</FittedText>
-        <Text variant="caption" color="textMuted">
-          {hasMoreDigits ? context.formatNumber(roundToTenDigits(target)) : ' '}
-        </Text>
+        <View style={styles.values}>
+          <FittedText>{valueText ?? ' '}</FittedText>
+          {hasMoreDigits && (
+            <Text variant="caption" color="textMuted" style={styles.tenDigitValue}>
+              {context.formatNumber(roundToTenDigits(target))}
+            </Text>
+          )}
+        </View>
         {form.rearrangement.after.map(({ outputId }) => (
           <OutputRow key={outputId} quantityId={outputId} form={form} solution={solution} />
         ))}
@@ -68,6 +71,7 @@ export function EngineeringResultCard({
 }
 
 const styles = StyleSheet.create({
-  // The fields below stay still when a long value shrinks.
-  value: { minHeight: TYPOGRAPHY.result.lineHeight },
+  // Fits both values, so that the fields below do not move when the ten-digit one appears.
+  values: { minHeight: 64, justifyContent: 'center' },
+  tenDigitValue: { marginBottom: -4 },
 });

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../common/formatting/useFormatters';
-import { UnitChip } from '../../common/units/UnitChip';
+import { UnitButton } from '../../common/units/UnitButton';
+import { UnitPicker } from '../../common/units/UnitPicker';
 import type { QuantityId } from '../../domain/engineering/quantities';
 import {
   getQuantityUnitSymbol,
@@ -32,11 +33,13 @@ export function QuantityUnitChip({
   const { t } = useTranslation();
   const { formatMath } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  const openSheet = () => setIsOpen(true);
+  const closeSheet = () => setIsOpen(false);
   const label = t(`engineering.quantities.${quantityId}`);
   const formatSymbol = (id: QuantityUnitId) => formatMath(getQuantityUnitSymbol(id));
 
   function selectUnit(selectedUnitId: QuantityUnitId) {
-    setIsOpen(false);
+    closeSheet();
     onChange(selectedUnitId);
   }
 
@@ -45,7 +48,18 @@ export function QuantityUnitChip({
   }
   if (isUnitId(unitId)) {
     return (
-      <UnitChip label={label} unitId={unitId} onChange={selectUnit} isCategoryFixed size="small" />
+      <>
+        <UnitButton label={label} unitId={unitId} size="small" onPress={openSheet} />
+        {isOpen && (
+          <UnitPicker
+            title={label}
+            selectedUnitId={unitId}
+            isCategoryFixed
+            onSelect={onChange}
+            onClose={closeSheet}
+          />
+        )}
+      </>
     );
   }
   return (
@@ -55,10 +69,10 @@ export function QuantityUnitChip({
         label={`${label}, ${formatSymbol(unitId)}`}
         size="small"
         endIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
+        <Sheet title={label} onClose={closeSheet}>
           <RowGroup>
             {listAlternativeUnitIds(unitId).map((value) => (
               <OptionRow

@@ -53,13 +53,15 @@ function createReport(solution: Solution, context: SummaryContext): Report {
     label: formatQuantityLabel(quantityId, context),
     value: formatMath(formatValue(solution, quantityId, context)),
   });
-  const variantRow = variantId && {
-    label: t(`engineering.${getVariantKind(calculatorId)}`),
-    value: t(`engineering.variants.${variantId}`),
-  };
+  // Any other variant only names the inputs that follow.
+  const sectionRow = variantId &&
+    getVariantKind(calculatorId) === 'section' && {
+      label: t('engineering.section'),
+      value: t(`engineering.variants.${variantId}`),
+    };
   return {
     title: t(`engineering.calculators.${calculatorId}`),
-    inputs: [...(variantRow ? [variantRow] : []), ...inputIds.map(createRow)],
+    inputs: [...(sectionRow ? [sectionRow] : []), ...inputIds.map(createRow)],
     results: [createRow(targetId), ...outputIds.filter((id) => id !== targetId).map(createRow)],
     steps: listSteps(solution, context),
     note: {

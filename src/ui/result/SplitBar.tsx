@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   segment: { minWidth: 6, borderRadius: RADII.pill },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
   legendItem: { flexGrow: 1, maxWidth: '100%' },
-  halfWidth: { minWidth: '46%' },
+  halfWidth: { flexGrow: 0, minWidth: '46%' },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: RADII.pill },
   shrink: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
@@ -20,16 +20,32 @@ export function PendingRequestRow({ label, onCancel }: PendingRequestRowProps): 
   useAnnouncement(label);
   return (
     <Card style={styles.row}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
-      <Text variant="bodyStrong" style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.status}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text variant="bodyStrong" style={styles.label}>
+          {label}
+        </Text>
+      </View>
       <Chip text={t('common.cancel')} onPress={onCancel} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: CARD_GAP, flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
-  label: { flex: 1 },
+  row: {
+    paddingVertical: CARD_GAP,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: CARD_GAP,
+  },
+  status: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CARD_GAP,
+  },
+  label: { flexShrink: 1 },
 });

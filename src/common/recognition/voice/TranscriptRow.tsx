@@ -8,6 +8,9 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Touchable } from '../../../ui/Touchable';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 
+/** On the Calculator tab the row has only the height of the header. */
+const MAX_FONT_SCALE = 1.3;
+
 interface TranscriptRowProps {
   transcript: string;
   onUndo: () => void;
@@ -20,11 +23,11 @@ export function TranscriptRow({ transcript, onUndo }: TranscriptRowProps): React
   useAnnouncement(message);
   return (
     <View style={[styles.row, { backgroundColor: colors.primaryMuted }]}>
-      <Text variant="caption" style={styles.message}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       <Touchable label={t('common.undo')} onPress={onUndo} style={styles.undo}>
-        <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('common.undo')}
         </Text>
       </Touchable>

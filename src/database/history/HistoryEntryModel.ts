@@ -14,6 +14,9 @@ export const historyEntryTable = tableSchema({
     { name: 'created_at', type: 'number', isIndexed: true },
     { name: 'search_text', type: 'string' },
   ],
+  // One tool's newest entries need an index on two columns, which `isIndexed` cannot declare.
+  unsafeSql: (sql) =>
+    `${sql}create index "${HISTORY_TABLE}_tool" on "${HISTORY_TABLE}" ("tool", "created_at");`,
 });
 
 export class HistoryEntryModel extends Model {

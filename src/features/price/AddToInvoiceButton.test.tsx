@@ -42,10 +42,37 @@ test('a new draft totals what the customer pays', async () => {
 test('adds the line to the chosen draft', async () => {
   await pressButton('Add item');
   await describeItem('Ash stool');
+  await selectOption('New invoice');
   await selectOption('No client');
   await pressButton('Add item');
 
   expect(await listDraftTotals('USD')).toEqual(['11500.00']);
+});
+
+test('the next item goes to the same draft by default', async () => {
+  await pressButton('Add item');
+  await describeItem('Ash stool');
+  await pressButton('Add item');
+
+  expect(await listDraftTotals('USD')).toEqual(['11500.00']);
+});
+
+test('the next item can start another draft', async () => {
+  await pressButton('Add item');
+  await describeItem('Ash stool');
+  await selectOption('New invoice');
+  await pressButton('Add item');
+
+  expect(await listDraftTotals('USD')).toEqual(['5750.00', '5750.00']);
+});
+
+test('an item in another currency starts another draft', async () => {
+  await pressButton('Add item');
+  await pickOption('Currency', 'EUR');
+  await describeItem('Ash stool');
+  await pressButton('Add item');
+
+  expect(await listDraftTotals('EUR')).toEqual(['5750.00']);
 });
 
 test('does not offer a draft in another currency', async () => {

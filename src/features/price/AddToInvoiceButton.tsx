@@ -13,10 +13,13 @@ export function AddToInvoiceButton({ item }: { item: PricedItem | null }): React
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // A copy is kept here, so that closing the sheet to adjust the price loses no typed text.
   const [description, setDescription] = useState('');
+  // Items that are priced in a row usually belong to one invoice.
+  const [lastInvoiceId, setLastInvoiceId] = useState<string | null>(null);
 
-  function resetSheet() {
+  function finishAddition(invoiceId: string) {
     setIsSheetOpen(false);
     setDescription('');
+    setLastInvoiceId(invoiceId);
   }
 
   return (
@@ -32,8 +35,9 @@ export function AddToInvoiceButton({ item }: { item: PricedItem | null }): React
           <InvoiceLineForm
             item={item}
             initialDescription={description}
+            initialInvoiceId={lastInvoiceId}
             onChangeDescription={setDescription}
-            onAdded={resetSheet}
+            onAdded={finishAddition}
           />
         </Sheet>
       )}

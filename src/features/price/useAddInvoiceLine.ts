@@ -15,11 +15,11 @@ export interface PricedItem {
   currency: string;
 }
 
-type AddInvoiceLine = (description: string, invoiceId: string | null) => Promise<boolean>;
+type AddInvoiceLine = (description: string, invoiceId: string | null) => Promise<string | null>;
 
 /**
  * Returns `addInvoiceLine`, which adds `item` to a draft, or to a new one for a null `invoiceId`.
- * It resolves to whether the line was stored, and shows a toast that can open the draft.
+ * It shows a toast that can open the draft, and resolves to the draft's ID or, on failure, to null.
  */
 export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvoiceLine {
   const { t } = useTranslation();
@@ -34,19 +34,19 @@ export function useAddInvoiceLine({ currency, ...amounts }: PricedItem): AddInvo
       addLineToDraft(database, { invoiceId, currency, line, ...getLocalTime() }),
     );
     if (write.status === 'error') {
-      return false;
+      return null;
     }
     const addition = write.value;
     if (addition.status === 'error') {
       const message = t(`invoices.errors.${addition.code}`, { limit: MAX_LINE_COUNT });
       showToast({ message, isError: true });
-      return false;
+      return null;
     }
     const openDraft = () => navigation.navigate('InvoiceEditor', { invoiceId: addition.value });
     showToast({
       message: t('price.itemAdded'),
       action: { label: t('price.openDraft'), onPress: openDraft },
     });
-    return true;
+    return addition.value;
   };
 }

@@ -1,13 +1,9 @@
-import type { Database } from '@nozbe/watermelondb';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFailure } from '../../common/database/QueryFailure';
-import { useDatabaseQuery } from '../../common/database/useDatabaseQuery';
 import { useFormatters } from '../../common/formatting/useFormatters';
 import { useTimestampFormatter } from '../../common/formatting/useTimestampFormatter';
-import { listDraftsInCurrency } from '../../database/invoices/draftLineOperations';
-import { INVOICE_TABLE } from '../../database/invoices/InvoiceModel';
+import type { InvoiceSummary } from '../../domain/invoice/Invoice';
 import { RowGroup } from '../../ui/Card';
 import { OptionRow } from '../../ui/overlays/OptionRow';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -15,25 +11,28 @@ import { SectionHeader } from '../../ui/SectionHeader';
 /** Keeps the button below the list in view on a small phone. */
 const RECENT_DRAFT_COUNT = 3;
 
-interface DraftOptionsProps {
+interface DraftPickerProps {
   currency: string;
+  drafts: InvoiceSummary[];
   /** Null stands for a new draft. */
   selectedId: string | null;
   onSelect: (invoiceId: string | null) => void;
 }
 
-/** Offers a new draft and the drafts in `currency`, last edited first. */
-export function DraftOptions({ currency, selectedId, onSelect }: DraftOptionsProps): ReactElement {
+/** Offers a new draft and `drafts`, which are in `currency`. */
+export function DraftPicker({
+  currency,
+  drafts,
+  selectedId,
+  onSelect,
+}: DraftPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatTimestamp = useTimestampFormatter();
   const [showsAllDrafts, setShowsAllDrafts] = useState(false);
-  const query = useDatabaseQuery(
-    INVOICE_TABLE,
-    useCallback((database: Database) => listDraftsInCurrency(database, currency), [currency]),
-  );
-  const drafts = query.status === 'ok' ? query.value : [];
-  const visibleDrafts = showsAllDrafts ? drafts : drafts.slice(0, RECENT_DRAFT_COUNT);
+  const visibleDrafts = showsAllDrafts
+    ? drafts
+    : drafts.filter(({ id }, index) => index < RECENT_DRAFT_COUNT || id === selectedId);
   const showAllAction = { label: t('history.seeAll'), onPress: () => setShowsAllDrafts(true) };
   return (
     <>
@@ -60,7 +59,6 @@ export function DraftOptions({ currency, selectedId, onSelect }: DraftOptionsPro
           />
         ))}
       </RowGroup>
-      {query.status === 'error' && <QueryFailure onRetry={query.retry} />}
     </>
   );
 }

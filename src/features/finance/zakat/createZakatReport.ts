@@ -4,7 +4,7 @@ import { Decimal } from '../../../domain/numbers/Decimal';
 import type { Report, ReportRow } from '../../../domain/report/Report';
 import type { ZakatAssessment } from '../../../domain/zakat/calculateZakat';
 import { listHeldMetals } from '../../../domain/zakat/metalQuantities';
-import type { Metal, ZakatInputs } from '../../../domain/zakat/ZakatInputs';
+import type { Metal, WeightUnit, ZakatInputs } from '../../../domain/zakat/ZakatInputs';
 import { listZakatSteps } from './listZakatSteps';
 import {
   getHoldingPeriodNote,
@@ -13,14 +13,27 @@ import {
   getWeightSymbol,
 } from './zakatLabels';
 
-function formatHolding(metal: Metal, inputs: ZakatInputs, context: SummaryContext): string {
-  const { t, formatMath, formatNumber } = context;
-  const formatMeasure = (value: string, unit: string) =>
-    formatMath(`${formatNumber(value)} ${unit}`);
-  const weightText = formatMeasure(inputs[`${metal}Weight`], getWeightSymbol(inputs.weightUnit, t));
-  return metal === 'gold'
-    ? `${weightText} · ${formatMeasure(inputs.goldKarats, t('zakat.karats'))}`
-    : weightText;
+/** A Latin symbol stays to the right of `text`. "Tola" is a word, which follows it in reading order. */
+function appendWeightSymbol(
+  text: string,
+  unit: WeightUnit,
+  { t, formatMath }: SummaryContext,
+): string {
+  const textWithSymbol = `${text} ${getWeightSymbol(unit, t)}`;
+  return unit === 'tola' ? textWithSymbol : formatMath(textWithSymbol);
+}
+
+function listHoldingRows(metal: Metal, inputs: ZakatInputs, context: SummaryContext): ReportRow[] {
+  const { t, formatNumber } = context;
+  const weightRow = {
+    label: t(`zakat.metals.${metal}`),
+    value: appendWeightSymbol(formatNumber(inputs[`${metal}Weight`]), inputs.weightUnit, context),
+  };
+  const purityRow = {
+    label: t('zakat.goldPurity'),
+    value: `${formatNumber(inputs.goldKarats)} ${t('zakat.karats')}`,
+  };
+  return metal === 'gold' ? [weightRow, purityRow] : [weightRow];
 }
 
 /** Lists the weights, prices and rule. The amounts that were entered are statement rows. */
@@ -29,11 +42,10 @@ function listInputRows(
   { thresholds }: ZakatAssessment,
   context: SummaryContext,
 ): ReportRow[] {
-  const { t, formatMath, formatUnroundedMoney } = context;
-  const holdingRows = listHeldMetals(inputs).map((metal) => ({
-    label: t(`zakat.metals.${metal}`),
-    value: formatHolding(metal, inputs, context),
-  }));
+  const { t, formatUnroundedMoney } = context;
+  const holdingRows = listHeldMetals(inputs).flatMap((metal) =>
+    listHoldingRows(metal, inputs, context),
+  );
   const priceRows = thresholds.map(({ metal, amount }) => {
     const priceText = formatUnroundedMoney(
       padAmount(inputs.prices[metal], amount),
@@ -41,7 +53,7 @@ function listInputRows(
     );
     return {
       label: t(`zakat.prices.${metal}`),
-      value: formatMath(`${priceText} / ${getWeightSymbol(inputs.priceUnit, t)}`),
+      value: appendWeightSymbol(`${priceText} /`, inputs.priceUnit, context),
     };
   });
   const ruleRow = { label: t('zakat.nisabRule'), value: getNisabRuleLabel(inputs.nisabRule, t) };

@@ -6,12 +6,13 @@ import { ResultCard } from '../../ui/result/ResultCard';
 import { SplitBar } from '../../ui/result/SplitBar';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/colors';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { useFormatters } from '../formatting/useFormatters';
 import { ResultActions } from '../result-actions/ResultActions';
 import type { ToolResult } from '../result-actions/ToolResult';
 
-/** A longer headline takes the full width, and the secondary figure moves below it. */
-const MAX_INLINE_HEADLINE_LENGTH = 11;
+/** A longer figure, or large text, moves the secondary figure below the headline. */
+const MAX_INLINE_FIGURE_LENGTH = 11;
 
 interface MoneyFigure {
   label: string;
@@ -47,9 +48,12 @@ export function MoneyResultCard({
   children,
 }: PropsWithChildren<MoneyResultCardProps>): ReactElement {
   const { formatMoney } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const formatFigure = ({ amount = '0' }: MoneyFigure) => formatMoney(amount, currency);
   const headlineText = formatFigure(headline);
-  const isHeadlineLong = headlineText.length > MAX_INLINE_HEADLINE_LENGTH;
+  const secondaryText = secondaryFigure ? formatFigure(secondaryFigure) : '';
+  const isStacked =
+    isTextLarge || Math.max(headlineText.length, secondaryText.length) > MAX_INLINE_FIGURE_LENGTH;
   const barParts = parts.map((part) => ({
     label: part.label,
     color: part.color,
@@ -69,7 +73,7 @@ export function MoneyResultCard({
           accessible
           aria-label={headline.label}
           aria-valuetext={headlineText}
-          style={isHeadlineLong ? styles.longHeadline : styles.headline}
+          style={isStacked ? styles.stackedFigure : styles.headline}
         >
           <FittedText>{headlineText}</FittedText>
         </View>
@@ -77,11 +81,11 @@ export function MoneyResultCard({
           <View
             accessible
             aria-label={secondaryFigure.label}
-            aria-valuetext={formatFigure(secondaryFigure)}
-            style={[styles.secondaryFigure, !isHeadlineLong && styles.endAligned]}
+            aria-valuetext={secondaryText}
+            style={isStacked ? styles.stackedFigure : styles.secondaryFigure}
           >
-            <Text variant="bodyStrong">{formatFigure(secondaryFigure)}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="bodyStrong">{secondaryText}</Text>
+            <Text variant="caption" color="textMuted" align={isStacked ? 'start' : 'end'}>
               {secondaryFigure.label}
             </Text>
           </View>
@@ -97,8 +101,7 @@ const styles = StyleSheet.create({
   // A badge is taller than the label. It overhangs, so that the form stays still when it appears.
   accessory: { flexShrink: 1, flexDirection: 'row', marginVertical: -3 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  headline: { flexGrow: 1, flexBasis: 140 },
-  longHeadline: { width: '100%' },
-  secondaryFigure: { maxWidth: '100%' },
-  endAligned: { alignItems: 'flex-end' },
+  headline: { flexGrow: 1, width: 140 },
+  stackedFigure: { width: '100%' },
+  secondaryFigure: { maxWidth: '45%', alignItems: 'flex-end' },
 });

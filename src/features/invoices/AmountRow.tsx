@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowContainer } from '../../ui/RowContainer';
 import { rowStyles } from '../../ui/rowStyles';
@@ -7,8 +7,9 @@ import { Text } from '../../ui/Text';
 import { CARD_GAP } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import type { TouchableProps } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
-/** A longer amount takes a line of its own below the title. */
+/** A longer amount, or large text, puts the amount on a line of its own below the title. */
 const MAX_INLINE_AMOUNT_LENGTH = 15;
 
 /** Without it, a subtitle that starts with an invoice number is laid out from left to right. */
@@ -31,9 +32,9 @@ export function AmountRow({
   badge,
   ...touchableProps
 }: AmountRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const { isRightToLeft } = useTheme();
-  const isStacked = amountText.length * fontScale > MAX_INLINE_AMOUNT_LENGTH;
+  const isStacked = isTextLarge || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
   const label = [title, subtitle, amountText].join(', ');
   return (
     <RowContainer label={label} style={styles.row} {...touchableProps}>
@@ -45,8 +46,8 @@ export function AmountRow({
             {isRightToLeft ? RIGHT_TO_LEFT_MARK + subtitle : subtitle}
           </Text>
         </View>
-        <View style={styles.amount}>
-          <Text variant="bodyStrong" align="end" isTabular>
+        <View style={isStacked ? styles.stackedAmount : styles.inlineAmount}>
+          <Text variant="bodyStrong" isTabular style={styles.amountText}>
             {amountText}
           </Text>
           {badge}
@@ -60,5 +61,13 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
   stacked: { gap: 6 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
-  amount: { alignItems: 'flex-end', gap: 2 },
+  stackedAmount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: CARD_GAP,
+    rowGap: 2,
+  },
+  inlineAmount: { alignItems: 'flex-end', gap: 2 },
+  amountText: { maxWidth: '100%' },
 });

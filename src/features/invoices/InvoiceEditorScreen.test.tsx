@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { failDatabaseWrites } from '../../../test/fakes/failDatabaseWrites';
 import { addItem, openInvoices } from '../../../test/invoiceActions';
@@ -6,6 +7,7 @@ import { createIssuedInvoice, createLines } from '../../../test/sampleInvoices';
 import { storeDraft, storeIssuedInvoice } from '../../../test/storeSampleInvoices';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import {
+  advanceTime,
   enterText,
   pickOption,
   pressButton,
@@ -50,6 +52,17 @@ describe('a new draft', () => {
     await pressTab('Invoices');
 
     expect(getButton('No client, Edited 09:41, $12.50')).toBeVisible();
+  });
+
+  test('announces the total of a line once typing pauses', async () => {
+    await openNewDraft();
+    await pressButton('Add item');
+    await enterText('Quantity', '3');
+    await enterText('Unit price', '7');
+
+    await advanceTime(1000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Total, $21.00');
   });
 
   test('leaves the typed text on screen when the write fails', async () => {

@@ -5,6 +5,7 @@ import { useFormatters } from '../../../common/formatting/useFormatters';
 import type { IssuedInvoice } from '../../../domain/invoice/Invoice';
 import { Badge } from '../../../ui/Badge';
 import { RowGroup } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/useIsTextLarge';
 import { ValueRow } from '../../../ui/ValueRow';
 import { NotesRow } from '../options/NotesRow';
 import { ExportButton } from './ExportButton';
@@ -18,13 +19,15 @@ import { TotalCard } from './TotalCard';
 export function IssuedInvoiceView({ invoice }: { invoice: IssuedInvoice }): ReactElement {
   const { t } = useTranslation();
   const { formatIsoDate } = useFormatters();
+  // In large text, the number needs the header's whole width.
+  const isBadgeShown = !useIsTextLarge();
   const { currency, dueDate, notes, snapshot } = invoice;
   return (
     <InvoiceLayout
       title={invoice.number}
       headerActions={
         <>
-          <Badge text={t('invoices.statuses.issued')} tone="success" />
+          {isBadgeShown && <Badge text={t('invoices.statuses.issued')} tone="success" />}
           <InvoiceMenu invoice={invoice} />
         </>
       }

@@ -16,6 +16,7 @@ import { RowGroup } from '../../../ui/Card';
 import { TextField } from '../../../ui/fields/TextField';
 import { PinnedResult } from '../../../ui/result/PinnedResult';
 import { GUTTER } from '../../../ui/theme/metrics';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { AutosaveForm } from './AutosaveForm';
 import { SuggestionChips } from './SuggestionChips';
 import { useLineForm } from './useLineForm';
@@ -46,6 +47,9 @@ export function LineForm({
   );
   const [isDiscountShown, setIsDiscountShown] = useState(!fields.discountPercent.isEmpty);
   const { total } = calculateInvoiceTotals([line], currency, { pricesIncludeTax });
+  const totalText = hasError ? undefined : formatUnroundedMoney(total, currency);
+  const hasPrice = !fields.unitPrice.isEmpty;
+  useAnnouncement(hasPrice && totalText ? `${t('invoices.total')}, ${totalText}` : undefined);
 
   function selectSuggestion(suggestion: LineSuggestion) {
     setDescription(suggestion.description);
@@ -117,10 +121,7 @@ export function LineForm({
         )}
       </RowGroup>
       <View style={styles.total}>
-        <PinnedResult
-          label={t('invoices.total')}
-          value={hasError ? undefined : formatUnroundedMoney(total, currency)}
-        />
+        <PinnedResult label={t('invoices.total')} value={totalText} />
       </View>
       {children}
     </AutosaveForm>

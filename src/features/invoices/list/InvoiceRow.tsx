@@ -8,6 +8,8 @@ import { Badge } from '../../../ui/Badge';
 import { AmountRow } from '../AmountRow';
 import { ClientTile } from './ClientTile';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface InvoiceRowProps {
   invoice: InvoiceSummary;
   /** The local ISO 8601 date. */
@@ -19,7 +21,7 @@ export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatIsoDate, formatMath, formatTime, formatUnroundedMoney } = useFormatters();
   const { id, status, number, clientName, currency, total, issueDate, updatedAt } = invoice;
-  const dateText = formatIsoDate(issueDate, 'dayMonth');
+  const dateText = formatIsoDate(issueDate, 'dayMonth').replace(/ /g, NO_BREAK_SPACE);
   const editTimeText = issueDate === today ? formatTime(updatedAt) : dateText;
   const statusText = t(`invoices.statuses.${status}`);
   return (

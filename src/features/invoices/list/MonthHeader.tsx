@@ -38,5 +38,5 @@ export function MonthHeader({ month, monthTotals }: MonthHeaderProps): ReactElem
 
 const styles = StyleSheet.create({
   header: { paddingVertical: 10 },
-  total: { flexShrink: 1 },
+  total: { maxWidth: '100%' },
 });

@@ -19,7 +19,6 @@ export const PIXEL_SCALE: ChannelValues = [1 / 127.5, 1 / 127.5, 1 / 127.5];
 
 const MIN_INPUT_WIDTH_PX = 160;
 const MAX_INPUT_WIDTH_PX = 3200;
-const PADDING_COLOR = [128, 128, 128];
 
 const MIN_FIRST_READING_CONFIDENCE = 0.9;
 const SECOND_READING_STRETCH = 1.5;
@@ -30,6 +29,17 @@ function cropLine(image: Image, quad: Quad): Image {
   return getAspectRatio(quad) < 1 && crop.width >= 1.5 * crop.height
     ? crop.rotateClockwise()
     : crop;
+}
+
+/** Extends each row of `pixels` with zeros, from `width` to `paddedWidth`. */
+function createPaddedTensor(pixels: Float32Array, width: number, paddedWidth: number): Tensor {
+  const rowCount = pixels.length / width;
+  const paddedPixels = new Float32Array(rowCount * paddedWidth);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
+    const row = pixels.subarray(rowIndex * width, (rowIndex + 1) * width);
+    paddedPixels.set(row, rowIndex * paddedWidth);
+  }
+  return new Tensor('float32', paddedPixels, [1, 3, LINE_HEIGHT_PX, paddedWidth]);
 }
 
 /** Replaces paddleocr's `RecognitionService`, which has no position or confidence per character. */
@@ -43,10 +53,9 @@ async function runModel(
   const inputWidth = Math.max(textWidth, MIN_INPUT_WIDTH_PX);
   const pixels = crop
     .resize({ width: textWidth, height: LINE_HEIGHT_PX })
-    .padding({ right: inputWidth - textWidth, color: PADDING_COLOR })
     .tensor({ mean_values: PIXEL_MEAN, norm_values: PIXEL_SCALE });
 
-  const input = new Tensor('float32', pixels, [1, 3, LINE_HEIGHT_PX, inputWidth]);
+  const input = createPaddedTensor(pixels, textWidth, inputWidth);
   const [output] = Object.values(await session.run({ x: input }));
   if (!(output?.data instanceof Float32Array)) {
     throw new Error('The recognition model returned no float32 tensor');
@@ -70,7 +79,9 @@ export async function recognizeLine(
   const crop = cropLine(image, quad);
   const firstReading = await runModel(model, crop, 1);
   const firstConfidences = getDigitConfidences(firstReading);
-  if (Math.min(...firstConfidences) >= MIN_FIRST_READING_CONFIDENCE) {
+  const isConfident = Math.min(...firstConfidences) >= MIN_FIRST_READING_CONFIDENCE;
+  // A lone doubtful digit is usually a misread letter or a quantity, and not worth the time.
+  if (isConfident || firstConfidences.length === 1) {
     return { quad, characters: firstReading };
   }
   const secondReading = await runModel(model, crop, SECOND_READING_STRETCH);

@@ -19,8 +19,7 @@ export function SpellingText({ words, language, ...textProps }: SpellingTextProp
       aria-label={words}
       // The system's selection menu would copy the soft hyphens.
       selectable={displayText === words}
-      // Android ignores soft hyphens without these. "simple" hyphenates only an overlong word.
-      android_hyphenationFrequency="normal"
+      // Android then hyphenates only a word that is wider than the line.
       textBreakStrategy="simple"
       {...textProps}
     >

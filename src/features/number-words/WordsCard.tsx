@@ -47,8 +47,8 @@ export function WordsCard({ choices, inputs, result }: WordsCardProps): ReactEle
   const { language, isCurrencyMode, currency } = choices;
   const languageName = getNativeLanguageName(language);
   // Without an isolate, the script of `languageName` would set the direction of the whole label.
-  const isolateText = isRightToLeft(language) ? isolateRightToLeft : isolateLeftToRight;
-  const currencyLabel = `${isolateText(languageName)} · ${getCurrencyName(currency, uiLanguage)}`;
+  const isolateText = isRightToLeft(uiLanguage) ? isolateRightToLeft : isolateLeftToRight;
+  const currencyLabel = isolateText(`${languageName} · ${getCurrencyName(currency, uiLanguage)}`);
   return (
     <ResultCard
       label={isCurrencyMode ? currencyLabel : languageName}

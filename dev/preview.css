@@ -39,3 +39,13 @@ body > div[style*='safe-area-inset'] {
 [dir='rtl'] [style*='text-align: right']:not(input, textarea, [style*='direction: ltr'] *) {
   text-align: left !important;
 }
+
+/* React Native measures a scroll offset from the left in both directions. Browsers do not. */
+[dir='rtl'] [role='radiogroup']:has([aria-checked='true']) {
+  direction: ltr;
+}
+
+[dir='rtl'] [role='radiogroup']:has([aria-checked='true']) > * {
+  min-width: 100%;
+  direction: rtl;
+}

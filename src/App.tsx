@@ -10,8 +10,8 @@ import { DeviceLocaleProvider, useDeviceLocale } from './common/settings/DeviceL
 import { PreferenceStoreContext } from './common/settings/PreferenceStore';
 import { SettingsProvider, useSettings } from './common/settings/SettingsContext';
 import { AppearanceProvider } from './common/startup/AppearanceProvider';
-import { DatabaseFailureScreen } from './common/startup/DatabaseFailureScreen';
 import { ErrorBoundary } from './common/startup/ErrorBoundary';
+import { FailureScreen } from './common/startup/FailureScreen';
 import { useStoredState } from './common/startup/useStoredState';
 import { resolveLanguage } from './domain/languages/resolveLanguage';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -46,7 +46,7 @@ function StoredStateLoader() {
   if (storedState.status === 'error') {
     return (
       <AppearanceProvider theme="system" uiLanguage={resolveLanguage(languageTags)}>
-        <DatabaseFailureScreen onRetry={storedState.retry} />
+        <FailureScreen cause="database" onRetry={storedState.retry} />
       </AppearanceProvider>
     );
   }

@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/overlays/Sheet';
 import { useDeletionToast } from '../../ui/overlays/useDeletionToast';
 import { SwipeableRow, type SwipeAction } from '../../ui/SwipeableRow';
 import { Text } from '../../ui/Text';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
 import { useFormatters } from '../formatting/useFormatters';
 import { TOOL_APPEARANCES } from '../tools/toolAppearances';
@@ -28,9 +29,11 @@ export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: 
   const { t } = useTranslation();
   const runWrite = useDatabaseWrite();
   const showDeletionToast = useDeletionToast();
+  const isTextLarge = useIsTextLarge();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const summary = summarizeHistoryEntry(entry, { ...useFormatters(), t });
   const toolName = t(`tools.${entry.tool}`);
+  const { title, subtitle } = summary ?? { title: entry.result, subtitle: toolName };
 
   async function deleteEntry() {
     setIsMenuOpen(false);
@@ -55,13 +58,16 @@ export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: 
         {(accessibilityProps) => (
           <ListRow
             {...accessibilityProps}
-            {...(summary ?? { title: entry.result, subtitle: toolName })}
+            title={title}
+            subtitle={isTextLarge ? `${subtitle}\n${timeText}` : subtitle}
             accessibilityHint={`${toolName}, ${timeText}`}
             leading={<IconTile {...TOOL_APPEARANCES[entry.tool]} />}
             trailing={
-              <Text variant="caption" color="textMuted">
-                {timeText}
-              </Text>
+              !isTextLarge && (
+                <Text variant="caption" color="textMuted">
+                  {timeText}
+                </Text>
+              )
             }
             onPress={summary === null ? openMenu : () => onOpen(entry as Calculation)}
             onLongPress={openMenu}

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 60,
     paddingStart: 10,
-    paddingEnd: 3,
+    paddingEnd: 8,
     paddingVertical: 6,
     borderRadius: RADII.key,
     flexDirection: 'row',

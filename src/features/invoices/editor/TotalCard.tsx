@@ -7,6 +7,7 @@ import type { InvoiceTotals } from '../../../domain/invoice/calculateInvoiceTota
 import type { AmountInWords } from '../../../domain/invoice/InvoiceSnapshot';
 import type { SpellingErrorCode } from '../../../domain/invoice/spellInvoiceTotal';
 import { isRightToLeft } from '../../../domain/languages/Language';
+import { insertSoftHyphens } from '../../../domain/number-words/insertSoftHyphens';
 import type { Result } from '../../../domain/Result';
 import { FittedText } from '../../../ui/FittedText';
 import { ResultCard } from '../../../ui/result/ResultCard';
@@ -42,11 +43,12 @@ export function TotalCard({ totals, currency, spelling }: TotalCardProps): React
             <Text
               key={language}
               color="accent"
+              aria-label={text}
               accessibilityLanguage={language}
               align={isRightToLeft(language) === theme.isRightToLeft ? 'start' : 'end'}
               style={styles.words}
             >
-              {text}
+              {insertSoftHyphens(text, language)}
             </Text>
           ))
         )}

@@ -63,14 +63,34 @@ const SAMPLE_CALCULATIONS: Calculation[] = [
   },
 ];
 
-/** Returns a scenario that stores the sample calculations `repeatCount` times. */
-function createHistoryScenario(repeatCount: number): Scenario {
+const SAMPLE_ZONES = [
+  ...['Cairo', 'Lagos', 'Nairobi'].map((city) => `Africa/${city}`),
+  ...['Bogota', 'Chicago', 'Denver', 'Lima', 'New_York'].map((city) => `America/${city}`),
+  ...['Dhaka', 'Dubai', 'Karachi', 'Seoul', 'Tehran', 'Tokyo'].map((city) => `Asia/${city}`),
+  ...['Athens', 'Berlin', 'Lisbon', 'Madrid', 'Paris', 'Rome'].map((city) => `Europe/${city}`),
+];
+
+function createZoneConversion(zoneCount: number): Calculation {
+  return {
+    tool: 'date',
+    inputs: {
+      mode: 'zones',
+      source: { zone: 'Europe/London' },
+      wallTime: { date: '2027-01-12', time: '14:00' },
+      targets: SAMPLE_ZONES.slice(0, zoneCount).map((zone) => ({ zone })),
+    },
+    result: '2027-01-12T14:00:00.000Z',
+  };
+}
+
+/** Returns a scenario that stores `calculations` `repeatCount` times. */
+function createHistoryScenario(calculations: Calculation[], repeatCount = 1): Scenario {
   return ({ fakes: { clock, database, localization } }) => {
     const context = {
       ...createFormatters('en', 'dot', localization.getDeviceLocale()),
       t: createI18n('en').t,
     };
-    const entries = SAMPLE_CALCULATIONS.map((calculation) =>
+    const entries = calculations.map((calculation) =>
       createHistoryEntry(calculation, clock.getTimestamp(), context),
     );
     return writeAtomically(database, (batch) =>
@@ -87,6 +107,8 @@ function createHistoryScenario(repeatCount: number): Scenario {
 }
 
 export const HISTORY_SCENARIOS: Record<string, Scenario> = {
-  history: createHistoryScenario(1),
-  'history-long': createHistoryScenario(125),
+  history: createHistoryScenario(SAMPLE_CALCULATIONS),
+  'history-long': createHistoryScenario(SAMPLE_CALCULATIONS, 125),
+  'history-2-zones': createHistoryScenario([createZoneConversion(2)]),
+  'history-20-zones': createHistoryScenario([createZoneConversion(20)]),
 };

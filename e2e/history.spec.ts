@@ -19,6 +19,19 @@ for (const language of ['en', 'ar']) {
   });
 }
 
+test('a swiped row closes when it is recycled for another entry', async ({ app, page }) => {
+  await app.open('history');
+  await app.pressButton('See all');
+  await app.enterText('Search history', '14.5038');
+  await expect(page.getByRole('button', { name: 'MCMXCIV' })).toHaveCount(0);
+  await app.swipeRow(page.getByRole('button', { name: '14.5038' }));
+  await app.getControl('button', 'Delete').waitFor();
+
+  await app.enterText('Search history', 'MCMXCIV');
+
+  await expect(page.getByRole('button', { name: 'MCMXCIV' })).toBeEnabled();
+});
+
 test('a long history renders only the rows near the screen', async ({ app, page }) => {
   await app.open('history-long');
   await app.pressButton('See all');

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from './theme/colors';
@@ -16,19 +16,19 @@ interface IconProps {
   isDirectional?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   color = 'text',
   size = ICON_SIZE,
   isDirectional = false,
-}: IconProps): ReactElement {
+}: IconProps) {
   const { colors, isRightToLeft } = useTheme();
   return (
     <View aria-hidden style={isDirectional && isRightToLeft && styles.mirrored}>
       <Source color={colors[color]} size={size} strokeWidth={1.9} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

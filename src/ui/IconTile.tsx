@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
@@ -13,7 +13,7 @@ interface IconTileProps {
   content: IconSource | string;
 }
 
-export function IconTile({ hue, content }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({ hue, content }: IconTileProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors[`${hue}Muted`] }]}>
@@ -26,7 +26,7 @@ export function IconTile({ hue, content }: IconTileProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -24,6 +24,8 @@ export type RowAccessibilityProps = Pick<
 >;
 
 interface SwipeableRowProps {
+  /** In a recycled list, the ID of the item shown. The row closes when it changes. */
+  itemId?: string;
   actions: SwipeAction[];
   /** Spread `accessibilityProps` on the row's control, so that a screen reader offers the actions. */
   children: (accessibilityProps: RowAccessibilityProps) => ReactElement;
@@ -46,13 +48,16 @@ function ActionButton({ label, icon, color, onPress }: SwipeAction) {
 }
 
 /**
- * Reveals `actions` on a swipe toward the start edge. In a recycled list, key it by row ID.
+ * Reveals `actions` on a swipe toward the start edge.
  * Gesture Handler 2's Swipeable is not used: on Android its left actions, which a right-to-left
  * layout needs, receive no taps.
  */
-export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
+export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
-  const { gesture, rowStyle, isOpen, closeRow } = useSwipeToReveal(actions.length * ACTION_WIDTH);
+  const { gesture, rowStyle, isOpen, closeRow } = useSwipeToReveal(
+    actions.length * ACTION_WIDTH,
+    itemId,
+  );
 
   const runAction = (action: SwipeAction | undefined) => {
     closeRow();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from './theme/colors';
@@ -22,14 +22,14 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align = 'start',
   isTabular = false,
   style,
   ...textProps
-}: TextProps): ReactElement {
+}: TextProps) {
   const { colors } = useTheme();
   const { fontSize = 0 } = StyleSheet.flatten([TYPOGRAPHY[variant], style]);
   const text = typeof textProps.children === 'string' ? textProps.children : '';
@@ -53,7 +53,7 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

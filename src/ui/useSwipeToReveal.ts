@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -27,11 +27,18 @@ interface SwipeToReveal {
   closeRow: () => void;
 }
 
-/** Lets a row slide up to `revealWidth` toward the start edge. */
-export function useSwipeToReveal(revealWidth: number): SwipeToReveal {
+/** Lets a row slide up to `revealWidth` toward the start edge. A new `itemId` closes it. */
+export function useSwipeToReveal(revealWidth: number, itemId: string | undefined): SwipeToReveal {
   const directionSign = useTheme().isRightToLeft ? 1 : -1;
   const [isOpen, setIsOpen] = useState(false);
   const offset = useSharedValue(0);
+
+  useLayoutEffect(() => {
+    return function resetRow() {
+      offset.set(0);
+      setIsOpen(false);
+    };
+  }, [itemId, offset]);
 
   const animateOffset = (targetOffset: number) => {
     'worklet';

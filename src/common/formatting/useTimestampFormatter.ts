@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesContext';
@@ -12,21 +13,26 @@ export function useTimestampFormatter(): (timestamp: number) => string {
   const { timeZone } = useDeviceLocale();
   const { formatDate, formatTime } = useFormatters();
 
-  const todayStart = DateTime.fromMillis(clock.getTimestamp(), { zone: timeZone }).startOf('day');
-  const tomorrowStart = todayStart.plus({ days: 1 });
-  const yesterdayStart = todayStart.minus({ days: 1 });
-  const yearStart = todayStart.startOf('year');
+  const todayStart = DateTime.fromMillis(clock.getTimestamp(), { zone: timeZone })
+    .startOf('day')
+    .toMillis();
 
-  return (timestamp) => {
-    if (timestamp >= tomorrowStart.toMillis()) {
-      return formatDate(timestamp, 'medium');
-    }
-    if (timestamp >= todayStart.toMillis()) {
-      return formatTime(timestamp);
-    }
-    if (timestamp >= yesterdayStart.toMillis()) {
-      return t('common.yesterday');
-    }
-    return formatDate(timestamp, timestamp >= yearStart.toMillis() ? 'dayMonth' : 'medium');
-  };
+  return useMemo(() => {
+    const today = DateTime.fromMillis(todayStart, { zone: timeZone });
+    const tomorrowStart = today.plus({ days: 1 }).toMillis();
+    const yesterdayStart = today.minus({ days: 1 }).toMillis();
+    const yearStart = today.startOf('year').toMillis();
+    return (timestamp) => {
+      if (timestamp >= tomorrowStart) {
+        return formatDate(timestamp, 'medium');
+      }
+      if (timestamp >= todayStart) {
+        return formatTime(timestamp);
+      }
+      if (timestamp >= yesterdayStart) {
+        return t('common.yesterday');
+      }
+      return formatDate(timestamp, timestamp >= yearStart ? 'dayMonth' : 'medium');
+    };
+  }, [formatDate, formatTime, t, timeZone, todayStart]);
 }

@@ -1,9 +1,10 @@
 import type { Database } from '@nozbe/watermelondb';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { HISTORY_TABLE } from '../../database/history/HistoryEntryModel';
 import { listHistoryEntries, type HistoryFilter } from '../../database/history/historyOperations';
+import type { HistoryEntry } from '../../domain/history/HistoryEntry';
 import { RowGroupItem } from '../../ui/Card';
 import { GUTTER } from '../../ui/theme/metrics';
 import { QueryFailure } from '../database/QueryFailure';
@@ -39,6 +40,15 @@ export function HistoryList({
   const query = useDatabaseQuery(HISTORY_TABLE, runQuery);
   const entries = query.status === 'ok' ? query.value : [];
 
+  const renderItem = useCallback<ListRenderItem<HistoryEntry>>(
+    ({ item, index }) => (
+      <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+        <HistoryRow entry={item} timeText={formatTimestamp(item.createdAt)} onOpen={onOpen} />
+      </RowGroupItem>
+    ),
+    [entries.length, formatTimestamp, onOpen],
+  );
+
   function renderEmptyState() {
     if (query.status === 'error') {
       return <QueryFailure onRetry={query.retry} />;
@@ -50,11 +60,7 @@ export function HistoryList({
     <FlashList
       data={entries}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
-          <HistoryRow entry={item} timeText={formatTimestamp(item.createdAt)} onOpen={onOpen} />
-        </RowGroupItem>
-      )}
+      renderItem={renderItem}
       onEndReached={() => entries.length === pageLimit && setPageLimit(pageLimit + PAGE_SIZE)}
       // New entries arrive at the top, and must push older ones down instead of staying off screen.
       maintainVisibleContentPosition={{ disabled: true }}

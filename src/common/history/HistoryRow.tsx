@@ -25,6 +25,15 @@ interface HistoryRowProps {
   onOpen: (calculation: Calculation) => void;
 }
 
+/** Each query returns new objects, but a stored entry never changes. */
+function arePropsEqual(previous: HistoryRowProps, next: HistoryRowProps): boolean {
+  return (
+    previous.entry.id === next.entry.id &&
+    previous.timeText === next.timeText &&
+    previous.onOpen === next.onOpen
+  );
+}
+
 export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: HistoryRowProps) {
   const { t } = useTranslation();
   const runWrite = useDatabaseWrite();
@@ -54,10 +63,11 @@ export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: 
 
   return (
     <>
-      <SwipeableRow key={entry.id} actions={[deleteAction]}>
+      <SwipeableRow itemId={entry.id} actions={[deleteAction]}>
         {(accessibilityProps) => (
           <ListRow
             {...accessibilityProps}
+            label={`${title}, ${subtitle}`}
             title={title}
             subtitle={isTextLarge ? `${subtitle}\n${timeText}` : subtitle}
             accessibilityHint={`${toolName}, ${timeText}`}
@@ -83,4 +93,4 @@ export const HistoryRow = memo(function HistoryRow({ entry, timeText, onOpen }: 
       )}
     </>
   );
-});
+}, arePropsEqual);

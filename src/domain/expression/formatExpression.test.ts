@@ -1,4 +1,4 @@
-import { formatExpression, splitIntoGlyphs } from './formatExpression';
+import { formatExpression, listGlyphs } from './formatExpression';
 
 test.each([
   ['1250×sin(30)÷3', 'dot', '1,250 × sin(30) ÷ 3'],
@@ -12,7 +12,7 @@ test.each([
 });
 
 test('gives no cursor position inside a function name', () => {
-  const glyphs = splitIntoGlyphs('2sin(1000', 'dot').flat();
+  const glyphs = listGlyphs('2sin(1000', 'dot');
 
   expect(glyphs.map(({ endIndex }) => endIndex)).toEqual([1, 5, 6, 7, 8, 9]);
 });

@@ -11,6 +11,15 @@ export interface Glyph {
   isOperator: boolean;
 }
 
+/** A number, name or operator, whose glyphs should stay on one line. */
+export interface Word {
+  /** The canonical text. */
+  text: string;
+  startIndex: number;
+  /** True for a binary operator that is displayed between spaces. */
+  isSpaced: boolean;
+}
+
 export const NAME_PATTERN = String.raw`(?:a?(?:sin|cos|tan)|ln|log|√)\(?|Ans`;
 
 const WORD_PATTERN = new RegExp(String.raw`[\d.]+(?:E[+−-]?\d*)?|${NAME_PATTERN}|.`, 'g');
@@ -30,34 +39,41 @@ function formatNumberCharacters(literal: string, numberFormat: NumberFormat): st
   return [...groupedDigits, ...rest];
 }
 
-/** Splits a canonical expression into words: runs of glyphs that should stay on one line. */
-export function splitIntoGlyphs(expression: string, numberFormat: NumberFormat): Glyph[][] {
-  return Array.from(expression.matchAll(WORD_PATTERN), ({ 0: word, index }) => {
-    if (/^[\d.]/.test(word)) {
-      return formatNumberCharacters(word, numberFormat).map((text, offset) => ({
-        text,
-        startIndex: index + offset,
-        endIndex: index + offset + 1,
-        isOperator: false,
-      }));
-    }
-    const isSpaced = '+−×÷'.includes(word) && endsWithOperand(expression.slice(0, index));
-    const text = isSpaced ? ` ${word} ` : word.replace('ℯ', 'e').replace(/^a(sin|cos|tan)/, '$1⁻¹');
-    return [
-      {
-        text,
-        startIndex: index,
-        endIndex: index + word.length,
-        isOperator: isSpaced || word === '^',
-      },
-    ];
-  });
+/** Splits a canonical expression into words. */
+export function splitIntoWords(expression: string): Word[] {
+  return Array.from(expression.matchAll(WORD_PATTERN), ({ 0: text, index }) => ({
+    text,
+    startIndex: index,
+    isSpaced: '+−×÷'.includes(text) && endsWithOperand(expression.slice(0, index)),
+  }));
+}
+
+export function splitIntoGlyphs(word: Word, numberFormat: NumberFormat): Glyph[] {
+  const { startIndex, isSpaced } = word;
+  if (/^[\d.]/.test(word.text)) {
+    return formatNumberCharacters(word.text, numberFormat).map((text, offset) => ({
+      text,
+      startIndex: startIndex + offset,
+      endIndex: startIndex + offset + 1,
+      isOperator: false,
+    }));
+  }
+  const text = isSpaced
+    ? ` ${word.text} `
+    : word.text.replace('ℯ', 'e').replace(/^a(sin|cos|tan)/, '$1⁻¹');
+  const endIndex = startIndex + word.text.length;
+  return [{ text, startIndex, endIndex, isOperator: isSpaced || word.text === '^' }];
+}
+
+export function listGlyphs(expression: string, numberFormat: NumberFormat): Glyph[] {
+  return splitIntoWords(expression).flatMap((word) => splitIntoGlyphs(word, numberFormat));
+}
+
+export function joinGlyphs(glyphs: Glyph[]): string {
+  return glyphs.map(({ text }) => text).join('');
 }
 
 /** Formats a canonical expression for display: "1250×3" becomes "1,250 × 3". */
 export function formatExpression(expression: string, numberFormat: NumberFormat): string {
-  return splitIntoGlyphs(expression, numberFormat)
-    .flat()
-    .map(({ text }) => text)
-    .join('');
+  return joinGlyphs(listGlyphs(expression, numberFormat));
 }

@@ -1,13 +1,19 @@
-import { Fragment, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { useSettings } from '../../common/settings/SettingsContext';
 import type { CalculatorState } from '../../domain/calculator/CalculatorState';
-import { splitIntoGlyphs, type Glyph } from '../../domain/expression/formatExpression';
+import {
+  joinGlyphs,
+  listGlyphs,
+  splitIntoWords,
+  type Word,
+} from '../../domain/expression/formatExpression';
 import { Caret } from '../../ui/keypad/Caret';
 import { useFittedFontSize } from '../../ui/useFittedFontSize';
-import { ExpressionGlyph, LINE_HEIGHT_RATIO } from './ExpressionGlyph';
+import { LINE_HEIGHT_RATIO } from './ExpressionGlyph';
+import { ExpressionWord } from './ExpressionWord';
 
 const MIN_FONT_SIZE = 18;
 const MAX_FONT_SIZE = 28;
@@ -24,17 +30,15 @@ export function ExpressionLine({
   onCursorMove,
 }: ExpressionLineProps): ReactElement {
   const { t } = useTranslation();
-  const words = splitIntoGlyphs(expression, useSettings().numberFormat);
-  const glyphs = words.flat();
-  const joinGlyphs = (selectedGlyphs: Glyph[]) => selectedGlyphs.map(({ text }) => text).join('');
+  const glyphs = listGlyphs(expression, useSettings().numberFormat);
   const { fontSize, onLayout } = useFittedFontSize(
     joinGlyphs(glyphs),
     MIN_FONT_SIZE,
     MAX_FONT_SIZE,
   );
   const scrollView = useRef<ScrollView>(null);
-  const caret = !isCommitted && <Caret height={fontSize * LINE_HEIGHT_RATIO} />;
-  const textColor = isCommitted ? 'textMuted' : 'text';
+  const hasCaret = ({ text, startIndex }: Word) =>
+    !isCommitted && startIndex < cursorIndex && cursorIndex <= startIndex + text.length;
 
   function stepCursor({ nativeEvent }: AccessibilityActionEvent) {
     const isForward = nativeEvent.actionName === 'increment';
@@ -69,23 +73,18 @@ export function ExpressionLine({
         accessibilityActions={CURSOR_ACTIONS}
         onAccessibilityAction={stepCursor}
         onLayout={onLayout}
-        style={styles.glyphs}
+        style={styles.words}
       >
-        {cursorIndex === 0 && caret}
-        {words.map((word, wordIndex) => (
-          <View key={wordIndex} style={styles.glyphs}>
-            {word.map(({ isOperator, ...glyph }) => (
-              <Fragment key={glyph.endIndex}>
-                <ExpressionGlyph
-                  {...glyph}
-                  color={isOperator ? 'primary' : textColor}
-                  fontSize={fontSize}
-                  onCursorMove={onCursorMove}
-                />
-                {glyph.endIndex === cursorIndex && caret}
-              </Fragment>
-            ))}
-          </View>
+        {cursorIndex === 0 && !isCommitted && <Caret height={fontSize * LINE_HEIGHT_RATIO} />}
+        {splitIntoWords(expression).map((word, wordIndex) => (
+          <ExpressionWord
+            key={wordIndex}
+            {...word}
+            caretIndex={hasCaret(word) ? cursorIndex : null}
+            color={isCommitted ? 'textMuted' : 'text'}
+            fontSize={fontSize}
+            onCursorMove={onCursorMove}
+          />
         ))}
       </View>
     </ScrollView>
@@ -95,5 +94,5 @@ export function ExpressionLine({
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: 2, justifyContent: 'flex-end' },
-  glyphs: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  words: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

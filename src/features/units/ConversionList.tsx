@@ -10,6 +10,9 @@ import { RowGroupItem } from '../../ui/Card';
 import { RADII } from '../../ui/theme/metrics';
 import { ConversionRow } from './ConversionRow';
 
+/** Every key changes every mounted row, so few rows are mounted beyond the visible ones. */
+const DRAW_DISTANCE = 100;
+
 interface ConversionListProps {
   pair: UnitPair;
   conversions: Conversions;
@@ -47,6 +50,7 @@ export function ConversionList({
       <FlashList
         ref={list}
         data={unitIds}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(unitId) => unitId}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}

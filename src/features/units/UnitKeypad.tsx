@@ -1,6 +1,6 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,7 +70,11 @@ interface UnitKeypadProps {
   onPaste: () => void;
 }
 
-export function UnitKeypad({ isCompact, onKeyPress, onPaste }: UnitKeypadProps): ReactElement {
+export const UnitKeypad = memo(function UnitKeypad({
+  isCompact,
+  onKeyPress,
+  onPaste,
+}: UnitKeypadProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const playKeyHaptic = useKeyHaptic();
@@ -101,7 +105,7 @@ export function UnitKeypad({ isCompact, onKeyPress, onPaste }: UnitKeypadProps):
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: { paddingHorizontal: GUTTER, paddingTop: CARD_GAP, gap: KEY_GAP },

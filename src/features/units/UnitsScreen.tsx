@@ -9,13 +9,14 @@ import { UnitPicker } from '../../common/units/UnitPicker';
 import { convertToCategory } from '../../domain/units/convertToCategory';
 import { evaluateKeypadInput } from '../../domain/units/keypad/KeypadInput';
 import { getPairCategory, type UnitPair } from '../../domain/units/UnitPair';
-import { UNIT_CATEGORIES, type UnitCategory } from '../../domain/units/units';
-import { ChipGroup } from '../../ui/ChipGroup';
+import type { UnitCategory } from '../../domain/units/units';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Screen } from '../../ui/screen/Screen';
 import { StackHeader } from '../../ui/screen/StackHeader';
 import { StepList } from '../../ui/StepList';
 import { CARD_GAP, GUTTER } from '../../ui/theme/metrics';
+import { useLatestCallback } from '../../ui/useLatestCallback';
+import { CategoryChips } from './CategoryChips';
 import { ConversionCard } from './ConversionCard';
 import { ConversionList } from './ConversionList';
 import { createUnitsResult } from './createUnitsResult';
@@ -44,12 +45,12 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
     selectUnit('fromUnitId', unitId);
   });
 
-  const changeCategory = (category: UnitCategory) => {
+  const changeCategory = useLatestCallback((category: UnitCategory) => {
     selectCategory(category);
     if (!input.isSelected) {
       replaceInput({ ...input, isSelected: true });
     }
-  };
+  });
 
   const { expression } = input;
   const category = getPairCategory(pair);
@@ -91,11 +92,7 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
         actions={<ResultActions result={result} placement="header" />}
       />
       <View style={styles.content}>
-        <ChipGroup
-          options={UNIT_CATEGORIES.map((id) => ({ value: id, label: t(`units.categories.${id}`) }))}
-          value={category}
-          onChange={changeCategory}
-        />
+        <CategoryChips category={category} onChange={changeCategory} />
         <View style={styles.conversions}>
           {!isCompact && cards}
           <ConversionList

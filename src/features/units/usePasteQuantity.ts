@@ -10,12 +10,13 @@ import { selectLikeliestUnit, type UnitPair } from '../../domain/units/UnitPair'
 import { getUnitSymbol, type UnitId } from '../../domain/units/units';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlays/ToastContext';
+import { useLatestCallback } from '../../ui/useLatestCallback';
 
 /** Returns `pasteQuantity`, which passes the clipboard's number to `onPaste` or says it has none. */
 export function usePasteQuantity(
   pair: UnitPair,
   onPaste: (input: KeypadInput, unitId: UnitId) => void,
-): () => Promise<void> {
+): () => void {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const { numberFormat, formatMath } = useFormatters();
@@ -39,5 +40,5 @@ export function usePasteQuantity(
     }
   }
 
-  return () => runDeviceAction(pasteQuantity, t('units.pasteFailed'));
+  return useLatestCallback(() => runDeviceAction(pasteQuantity, t('units.pasteFailed')));
 }

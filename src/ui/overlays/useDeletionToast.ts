@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from './ToastContext';
@@ -6,9 +7,12 @@ import { useToast } from './ToastContext';
 export function useDeletionToast(): (onUndo: () => void) => void {
   const { t } = useTranslation();
   const showToast = useToast();
-  return (onUndo) =>
-    showToast({
-      message: t('common.deleted'),
-      action: { label: t('common.undo'), onPress: onUndo },
-    });
+  return useCallback(
+    (onUndo) =>
+      showToast({
+        message: t('common.deleted'),
+        action: { label: t('common.undo'), onPress: onUndo },
+      }),
+    [showToast, t],
+  );
 }

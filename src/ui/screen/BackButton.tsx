@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../IconButton';
 
-export function BackButton(): ReactElement {
+export const BackButton = memo(function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -16,4 +16,4 @@ export function BackButton(): ReactElement {
       onPress={() => navigation.goBack()}
     />
   );
-}
+});

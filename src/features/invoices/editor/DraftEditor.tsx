@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createRecordId } from '../../../database/invoices/draftOperations';
@@ -8,14 +8,13 @@ import { MAX_LINE_COUNT, type Draft } from '../../../domain/invoice/Invoice';
 import { spellInvoiceTotal } from '../../../domain/invoice/spellInvoiceTotal';
 import type { PrintedLine } from '../../../domain/invoice/toPrintedLine';
 import { ActionRow } from '../../../ui/ActionRow';
-import { SwipeableRow } from '../../../ui/SwipeableRow';
 import { Text } from '../../../ui/Text';
 import { DraftOptions } from '../options/DraftOptions';
 import { DraftButtons } from './DraftButtons';
+import { DraftLineRow } from './DraftLineRow';
 import { DraftParties } from './DraftParties';
 import { InvoiceLayout } from './InvoiceLayout';
 import { InvoiceMenu } from './InvoiceMenu';
-import { LineRow } from './LineRow';
 import { LineSheet, type LineSelection } from './LineSheet';
 import { TotalCard } from './TotalCard';
 import { useDraftEdit } from './useDraftEdit';
@@ -43,8 +42,8 @@ export function DraftEditor({ draft, isStored, receivedPrice }: DraftEditorProps
   const [selection, setSelection] = useState<LineSelection | null>(() =>
     receivedPrice === undefined ? null : { lineId: createRecordId(), receivedPrice },
   );
-  const closeLineSheet = () => setSelection(null);
-  const listLineActions = useLineActions(draft.lines, editDraft, closeLineSheet);
+  const closeLineSheet = useCallback(() => setSelection(null), []);
+  const listLineActions = useLineActions(draft.lines.length, editDraft, closeLineSheet);
 
   function openNewLine() {
     if (draft.lines.length < MAX_LINE_COUNT) {
@@ -55,19 +54,13 @@ export function DraftEditor({ draft, isStored, receivedPrice }: DraftEditorProps
   }
 
   const renderLine = (line: PrintedLine, lineIndex: number) => (
-    <SwipeableRow
-      key={line.id}
-      actions={listLineActions(lineIndex).filter(({ isDisabled }) => !isDisabled)}
-    >
-      {(accessibilityProps) => (
-        <LineRow
-          {...accessibilityProps}
-          line={line}
-          currency={draft.currency}
-          onPress={() => setSelection({ lineId: line.id })}
-        />
-      )}
-    </SwipeableRow>
+    <DraftLineRow
+      {...line}
+      lineIndex={lineIndex}
+      currency={draft.currency}
+      listLineActions={listLineActions}
+      onSelect={setSelection}
+    />
   );
 
   return (

@@ -9,7 +9,7 @@ import { Sheet } from '../../../ui/overlays/Sheet';
 import { LineForm } from '../forms/LineForm';
 import { LineActionButtons } from './LineActionButtons';
 import type { EditDraft } from './useDraftEdit';
-import type { LineAction } from './useLineActions';
+import type { ListLineActions } from './useLineActions';
 
 const TAX_PERCENT_PREFERENCE = definePreference({
   key: 'invoices.taxPercent',
@@ -26,7 +26,7 @@ export interface LineSelection {
 interface LineSheetProps extends LineSelection {
   draft: Draft;
   editDraft: EditDraft;
-  listLineActions: (lineIndex: number) => LineAction[];
+  listLineActions: ListLineActions;
   onClose: () => void;
 }
 
@@ -79,7 +79,7 @@ export function LineSheet({
         onSave={saveLine}
         onDone={onClose}
       >
-        {!isNewLine && <LineActionButtons actions={listLineActions(lineIndex)} />}
+        {!isNewLine && <LineActionButtons actions={listLineActions(lineId, lineIndex)} />}
       </LineForm>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useLocalTime } from '../../../common/settings/useLocalTime';
 import { updateDraft, type DraftEdit } from '../../../database/invoices/draftOperations';
@@ -16,15 +16,18 @@ export function useDraftEdit(
   const getLocalTime = useLocalTime();
   const { runInvoiceWrite } = useInvoiceWrite();
   const [hasLastEditFailed, setHasLastEditFailed] = useState(false);
+  const newDraft = isStored ? undefined : draft;
 
-  const editDraft: EditDraft = async (edit) => {
-    const newDraft = isStored ? undefined : draft;
-    const savedId = await runInvoiceWrite((database) =>
-      updateDraft(database, { invoiceId: draft.id, edit, newDraft, ...getLocalTime() }),
-    );
-    setHasLastEditFailed(savedId === null);
-    return savedId !== null;
-  };
+  const editDraft = useCallback<EditDraft>(
+    async (edit) => {
+      const savedId = await runInvoiceWrite((database) =>
+        updateDraft(database, { invoiceId: draft.id, edit, newDraft, ...getLocalTime() }),
+      );
+      setHasLastEditFailed(savedId === null);
+      return savedId !== null;
+    },
+    [draft.id, getLocalTime, newDraft, runInvoiceWrite],
+  );
 
   return { editDraft, isSaved: isStored && !hasLastEditFailed };
 }

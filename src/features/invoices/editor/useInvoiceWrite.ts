@@ -1,4 +1,5 @@
 import type { Database } from '@nozbe/watermelondb';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabaseWrite } from '../../../common/database/useDatabaseWrite';
@@ -23,13 +24,17 @@ export function useInvoiceWrite(): InvoiceWrite {
   const runWrite = useDatabaseWrite();
   const showToast = useToast();
 
-  function showError(code: InvoiceErrorCode) {
-    showToast({ message: t(`invoices.errors.${code}`, { limit: MAX_LINE_COUNT }), isError: true });
-  }
+  const showError = useCallback(
+    (code: InvoiceErrorCode) =>
+      showToast({
+        message: t(`invoices.errors.${code}`, { limit: MAX_LINE_COUNT }),
+        isError: true,
+      }),
+    [showToast, t],
+  );
 
-  return {
-    showError,
-    async runInvoiceWrite(operation) {
+  const runInvoiceWrite = useCallback<InvoiceWrite['runInvoiceWrite']>(
+    async (operation) => {
       const write = await runWrite(operation);
       if (write.status === 'error') {
         return null;
@@ -41,5 +46,8 @@ export function useInvoiceWrite(): InvoiceWrite {
       }
       return result.value;
     },
-  };
+    [runWrite, showError],
+  );
+
+  return { showError, runInvoiceWrite };
 }

@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InvoiceLine } from '../../../domain/invoice/Invoice';
@@ -13,42 +14,53 @@ export interface LineAction extends SwipeAction {
   isDisabled?: boolean;
 }
 
+export type ListLineActions = (lineId: string, lineIndex: number) => LineAction[];
+
 /** Returns `listLineActions`, which gives a line's Move up, Move down and Delete with Undo. */
 export function useLineActions(
-  draftLines: InvoiceLine[],
+  lineCount: number,
   editDraft: EditDraft,
   onDelete: () => void,
-): (lineIndex: number) => LineAction[] {
+): ListLineActions {
   const { t } = useTranslation();
   const showDeletionToast = useDeletionToast();
 
-  async function deleteLine(line: InvoiceLine, lineIndex: number) {
-    onDelete();
-    if (await editDraft(({ lines }) => ({ lines: removeLine(lines, line.id) }))) {
+  const deleteLine = useCallback(
+    async (lineId: string, lineIndex: number) => {
+      onDelete();
+      let deletedLine: InvoiceLine | undefined;
+      const isDeleted = await editDraft(({ lines }) => {
+        deletedLine = lines.find(({ id }) => id === lineId);
+        return { lines: removeLine(lines, lineId) };
+      });
       const restoreLine = () =>
-        editDraft(({ lines }) => ({ lines: insertLine(lines, line, lineIndex) }));
-      showDeletionToast(restoreLine);
-    }
-  }
+        editDraft(({ lines }) => ({
+          lines: deletedLine ? insertLine(lines, deletedLine, lineIndex) : lines,
+        }));
+      if (isDeleted) {
+        showDeletionToast(restoreLine);
+      }
+    },
+    [editDraft, onDelete, showDeletionToast],
+  );
 
-  return (lineIndex) => {
-    const line = draftLines[lineIndex];
-    if (line === undefined) {
-      return [];
-    }
-    const createMove = (offset: -1 | 1) => ({
-      isDisabled: draftLines[lineIndex + offset] === undefined,
-      onPress: () => editDraft(({ lines }) => ({ lines: moveLine(lines, line.id, offset) })),
-    });
-    return [
-      { label: t('common.moveUp'), icon: ArrowUp, color: 'primary', ...createMove(-1) },
-      { label: t('common.moveDown'), icon: ArrowDown, color: 'primary', ...createMove(1) },
-      {
-        label: t('common.delete'),
-        icon: Trash,
-        color: 'danger',
-        onPress: () => deleteLine(line, lineIndex),
-      },
-    ];
-  };
+  return useCallback(
+    (lineId, lineIndex) => {
+      const createMove = (offset: -1 | 1) => ({
+        isDisabled: lineIndex + offset < 0 || lineIndex + offset >= lineCount,
+        onPress: () => editDraft(({ lines }) => ({ lines: moveLine(lines, lineId, offset) })),
+      });
+      return [
+        { label: t('common.moveUp'), icon: ArrowUp, color: 'primary', ...createMove(-1) },
+        { label: t('common.moveDown'), icon: ArrowDown, color: 'primary', ...createMove(1) },
+        {
+          label: t('common.delete'),
+          icon: Trash,
+          color: 'danger',
+          onPress: () => deleteLine(lineId, lineIndex),
+        },
+      ];
+    },
+    [deleteLine, editDraft, lineCount, t],
+  );
 }

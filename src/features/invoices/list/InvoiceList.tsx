@@ -42,7 +42,7 @@ export function InvoiceList({ invoices, filter, onEndReached }: InvoiceListProps
       <>
         {isFirst && <MonthHeader month={month} monthTotals={monthTotals} />}
         <RowGroupItem isFirst={isFirst} isLast={months[index + 1] !== month}>
-          <InvoiceRow invoice={item} today={today} />
+          <InvoiceRow {...item} today={today} />
         </RowGroupItem>
       </>
     );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../common/formatting/useFormatters';
@@ -10,13 +10,13 @@ import { ClientTile } from './ClientTile';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-interface InvoiceRowProps {
-  invoice: InvoiceSummary;
+interface InvoiceRowProps extends InvoiceSummary {
   /** The local ISO 8601 date. */
   today: string;
 }
 
-export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
+/** Takes the summary's fields as props, so that an edit of another invoice does not render it again. */
+export const InvoiceRow = memo(function InvoiceRow({ today, ...invoice }: InvoiceRowProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatIsoDate, formatMath, formatTime, formatUnroundedMoney } = useFormatters();
@@ -39,4 +39,4 @@ export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactElement {
       onPress={() => navigation.navigate('InvoiceEditor', { invoiceId: id })}
     />
   );
-}
+});

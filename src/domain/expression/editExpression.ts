@@ -83,7 +83,7 @@ function applyKey(before: string, after: string, key: EditKey): string {
     case '10^(':
       return appendOperand(before, key);
     default:
-      return /\d/.test(key) && getTrailingNumber(before) === '0'
+      return before.endsWith('0') && /\d/.test(key) && getTrailingNumber(before) === '0'
         ? before.slice(0, -1) + key
         : before + key;
   }

@@ -1,3 +1,5 @@
+import type Fraction from 'fraction.js';
+
 import { Decimal } from '../../numbers/Decimal';
 import { ExpressionError } from '../ExpressionError';
 import { subtract } from './arithmetic';
@@ -30,10 +32,18 @@ function roundApproximation(approximation: Approximation, precision: Precision):
   throw new ExpressionError('insufficientPrecision');
 }
 
+/** A magnitude from 1 to 1E14, as most results have, is rounded faster without decimal.js. */
+function roundFraction({ s, n, d }: Fraction): string {
+  const decimalCount = RESULT_DIGITS - (n / d).toString().length;
+  if (n < d || decimalCount < 1) {
+    return ResultDecimal.div((s * n).toString(), d.toString()).toString();
+  }
+  const scaledNumerator = n * BigInt(`1${'0'.repeat(decimalCount)}`);
+  const digits = (s * ((2n * scaledNumerator + d) / (2n * d))).toString();
+  return `${digits.slice(0, -decimalCount)}.${digits.slice(-decimalCount)}`.replace(/\.?0+$/, '');
+}
+
 /** Rounds half up to 15 significant digits, and throws when one of them is uncertain. */
 export function roundResult(real: Real, precision: Precision): string {
-  const rounded = isExact(real)
-    ? ResultDecimal.div((real.s * real.n).toString(), real.d.toString())
-    : roundApproximation(real, precision);
-  return rounded.toString();
+  return isExact(real) ? roundFraction(real) : roundApproximation(real, precision).toString();
 }

@@ -8,6 +8,8 @@ const PORT = process.env.BENCHMARK_PORT ?? '8177';
 export default defineConfig({
   ...baseConfig,
   testMatch: '*.timings.ts',
+  // The first test waits for Metro to build and minify the bundle.
+  timeout: 360_000,
   workers: 2,
   reporter: [['dot'], ['./TimingReporter.ts']],
   use: {

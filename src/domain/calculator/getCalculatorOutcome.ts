@@ -1,5 +1,5 @@
 import { trimIncompleteEnd } from '../expression/editExpression';
-import { evaluateExpression, evaluateToReal } from '../expression/evaluateExpression';
+import { evaluateToReal } from '../expression/evaluateExpression';
 import type { ExpressionErrorCode } from '../expression/ExpressionError';
 import { isExact, type Real } from '../expression/real/Real';
 import type { AngleMode } from '../expression/syntax';
@@ -20,14 +20,12 @@ export function getCalculatorOutcome(
   { expression, answerSteps }: CalculatorState,
   angleMode: AngleMode,
 ): CalculatorOutcome {
-  const result = evaluateToReal(expression, angleMode, { answerSteps });
-  if (result.status === 'incomplete') {
-    const lastResult = evaluateExpression(trimIncompleteEnd(expression), angleMode, {
-      answerSteps,
-    });
+  const completePart = trimIncompleteEnd(expression);
+  const result = evaluateToReal(completePart, angleMode, { answerSteps });
+  if (result.status === 'incomplete' || completePart !== expression) {
     return {
       status: 'incomplete',
-      lastValue: lastResult.status === 'ok' ? lastResult.value : null,
+      lastValue: result.status === 'ok' ? result.value.rounded : null,
     };
   }
   return result.status === 'ok'

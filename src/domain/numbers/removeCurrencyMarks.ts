@@ -3,8 +3,8 @@ import { isCurrencyCode } from '../money/currencies';
 /** A currency sign, with the country letters that may precede it ("US$", "R$", "E£"). */
 const CURRENCY_SIGN = /^[A-Z]{0,3}[$¢£¥֏؋৳฿៛₠-⃀﷼＄￠￡￥￦]$/;
 
-/** "5K€" and "5M$" carry a multiplier, so removing the mark would misread the amount. */
-const SCALED_CURRENCY_SIGN = /^(?:[KMBGT]|MM|BN|MD|MIO|MRD)[^A-Z]$/;
+/** "5K€", "5M$" and "50¢" carry a multiplier, so removing the mark would misread the amount. */
+const SCALED_CURRENCY_SIGN = /^(?:[KMBGT]|MM|BN|MD|MIO|MRD)[^A-Z]$|[¢￠₥₰]$/;
 
 const CURRENCY_ABBREVIATIONS = new Set(
   (

@@ -36,7 +36,7 @@ export const ENGLISH_VOCABULARY: readonly VocabularyEntry[] = [
   ['half', 'half'],
   ['currency', 'dollar, dollars, buck, bucks, euro, euros, pound, pounds, rupee, rupees, yen'],
   ['currency', 'peso, pesos, dinar, dinars, dirham, dirhams, riyal, riyals, rand, naira, taka'],
-  ['subunit', 'cent, cents, penny, pence, p, paisa, paise, centavos, halalas, kobo'],
+  ['subunit', 'cent, cents, ¢, penny, pence, p, paisa, paise, centavos, halalas, kobo'],
   ['unsupported', 'halves, quarter, quarters, hundredth, hundredths, thousandth, thousandths'],
   ['unsupported', 'hundreds, thousands, m, mil, b, bn, fils, comma'],
   ...ORDINALS_FROM_FIRST.flat().map((word) => ['unsupported', word] as const),

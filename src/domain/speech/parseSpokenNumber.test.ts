@@ -35,6 +35,7 @@ test.each([
   ['twelve pounds fifty', '12.50'],
   ['a dollar fifty', '1.50'],
   ['seventy five cents', '0.75'],
+  ['75¢', '0.75'],
   ['$1,250.75', '1250.75'],
   ['-$4', '-4'],
   ['$20 and 5 cents', '20.05'],

@@ -3,6 +3,7 @@ export type TokenType =
   | 'digits' // "7", "15" or a written integer
   | 'tens' // the tens digit of "twenty" to "ninety"
   | 'decimal' // a written number with decimals
+  | 'fraction' // the expression text of a written fraction or mixed number
   | 'scale' // the multiplier of "hundred", "lakh" and the like
   | 'repeat' // the count of "double" or "triple"
   | 'point'

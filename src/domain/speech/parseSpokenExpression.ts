@@ -4,7 +4,8 @@
  * operand    = primary ("of"? trailingRoot)? (postfix | "percent" | exponent)*
  * exponent   = "of" "minus"? amount trailingPower
  * primary    = "minus" primary | function "of"? primary trailingOf? | "(" expression ")"?
- *            | constant | "percent" amount | amount constant?
+ *            | constant | "percent" number | number constant?
+ * number     = fraction | amount
  *
  * Each reader returns expression text, or null when the tokens do not match its rule. Operators keep
  * their spoken order, and the calculator applies precedence.
@@ -45,7 +46,7 @@ function readPrimary(cursor: TokenCursor): string | null {
 function readNumber(cursor: TokenCursor): string | null {
   // Turkish and Chinese say "percent" before the number.
   const isPercentage = cursor.consumeTokens('percent') !== undefined;
-  const amount = readAmount(cursor);
+  const amount = cursor.consumeTokens('fraction')?.value ?? readAmount(cursor);
   const suffix = isPercentage ? '%' : (cursor.consumeTokens('constant')?.value ?? '');
   return amount && amount + suffix;
 }

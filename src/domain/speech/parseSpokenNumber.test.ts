@@ -59,6 +59,8 @@ test.each([
   ['decimals with a scale', 'three point one hundred five'],
   ['one digit after a currency', 'twenty dollars five'],
   ['cents that may or may not include the hundreds', 'one hundred and five cents'],
+  ['a written fraction', '3/4'],
+  ['a written mixed number', '2 1/2'],
   ['digits that may be a list', 'Five, oh, three, five.'],
   ['an overlong transcript', 'one '.repeat(1000)],
 ])('rejects %s', (_name, transcript) => {
@@ -72,6 +74,7 @@ test.each([
   ['five dinars and 250 fils', 'fils'],
   ['1.5m', 'm'],
   ['2½', '½'],
+  ['2 and 3/4', '3/4'],
   ['1.2.3 or 4', '1.2.3'],
 ])('does not read a part of "%s"', (transcript, word) => {
   expect(parseSpokenNumber(transcript)).toEqual({ status: 'error', code: 'unknownWord', word });

@@ -14,7 +14,7 @@ const NUMBER_TYPES: TokenType[] = [
   'point',
   'currency',
 ];
-const MODIFIER_TYPES: TokenType[] = ['unsupported', 'half', 'subunit'];
+const MODIFIER_TYPES: TokenType[] = ['unsupported', 'half', 'fraction', 'subunit'];
 const TERMINATOR_TYPES: TokenType[] = ['punctuation', 'filler', 'percent', 'minus'];
 
 /** Outside English, the word after a number can be part of it, as in "3 triệu rưỡi". */

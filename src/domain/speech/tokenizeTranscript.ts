@@ -11,13 +11,15 @@ import type { SpeechToken, VocabularyEntry } from './SpeechToken';
 const MAX_TRANSCRIPT_LENGTH = 600;
 
 const SPACE_GROUPED_NUMERAL = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?/;
+/** Engines write "a half" as "1/2" and "two and a half" as "2 1/2". */
+const FRACTION = /(?<!\/)(?:\d+ )?\d+\/\d+(?![.,]?\d| ?%)/;
 const NUMERAL = /\.?\d+(?:[.,:'٫٬]\d+)*/;
 
 /** Symbols, and the Thai, Japanese, Chinese and Korean scripts, which join words without spaces. */
 const STANDALONE_CHARACTERS =
   '!-&(-/:-@^¡-¿×÷√π؟“”„…₠-⃀\u0e00-\u0e7f\u3001-\u9fff\uac00-\ud7af\uff01-\uff20';
 const WORD = new RegExp(
-  `${SPACE_GROUPED_NUMERAL.source}|${NUMERAL.source}|[^\\s\\d${STANDALONE_CHARACTERS}]+|\\S`,
+  `${SPACE_GROUPED_NUMERAL.source}|${FRACTION.source}|${NUMERAL.source}|[^\\s\\d${STANDALONE_CHARACTERS}]+|\\S`,
   'g',
 );
 const HYPHEN_BETWEEN_LETTERS = /([a-z])-(?=[a-z])/gi;
@@ -54,6 +56,9 @@ function listPhrasesLongestFirst(vocabulary: VocabularyEntry[]): Phrase[] {
 
 /** Classifies a word that the vocabulary does not list. */
 function classifyWord(text: string, decimalSeparator: DecimalSeparator): SpeechToken {
+  if (FRACTION.test(text)) {
+    return { type: 'fraction', value: `(${text.replace(' ', '+').replace('/', '÷')})`, text };
+  }
   if (/\d/.test(text)) {
     const numeral = parseNumberInput(text, decimalSeparator);
     if (numeral.status === 'error') {

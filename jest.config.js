@@ -8,6 +8,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with every test file, and exceeds 2 GB without a restart.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...sharedConfig,

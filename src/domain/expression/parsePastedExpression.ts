@@ -4,6 +4,9 @@ import type { Result } from '../Result';
 import { getErrorCode, type ExpressionErrorCode } from './ExpressionError';
 import { MAX_EXPRESSION_LENGTH, tokenizeExpression } from './tokenizeExpression';
 
+/** After "÷" or a spaced slash, a slash between integers is a fraction bar: "1/2 ÷ 1/3" is 1.5. */
+const FRACTION_DIVISOR = /(?:÷ *| \/ +)([-−]?\d+[/⁄]\d+)(?= *(?:[-−+*×÷)]|$)| \/)/g;
+
 /** Rewrites the notation of messages and spreadsheets, such as "=$12 x 4²". */
 function normalizeNotation(text: string): string {
   return text
@@ -12,9 +15,10 @@ function normalizeNotation(text: string): string {
     .replace(/[$£¥৳฿₠-₿]/g, '')
     .replace(/\*\*/g, '^')
     .replace(/[xX·⋅∗✕＊]/g, '×')
-    .replace(/[⁄∕／]/g, '÷')
     .replace(/[[{（]/g, '(')
     .replace(/[\]}）]/g, ')')
+    .replace(FRACTION_DIVISOR, '÷($1)')
+    .replace(/[⁄∕／]/g, '÷')
     .replace(
       /([\d)πe])(⁻?[⁰¹²³⁴-⁹]+)/g,
       (_match, base: string, exponent: string) => `${base}^${exponent.normalize('NFKC')}`,

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { DateShift } from '../../domain/date-difference/shiftDate';
 import { FIRST_MONDAY_EPOCH_DAY, toIsoDate } from '../../domain/dates/epochDays';
 import { MINUTES_PER_HOUR } from '../../domain/dates/timeUnits';
+import { MINUS_SIGN } from '../../domain/numbers/formatNumber';
 import { getLocationName } from '../../domain/zones/locationNames';
 import { getWallTime } from '../../domain/zones/resolveWallTime';
 import { formatUtcOffset } from '../../domain/zones/utcOffsets';
@@ -76,7 +77,8 @@ export function createDateTimeFormatters(formatters: Formatters, t: TFunction): 
   return {
     ...formatters,
     formatLocation,
-    formatOffset: (offsetMs) => formatMath(formatUtcOffset(offsetMs)),
+    // A line can break after a hyphen, but not after a minus sign.
+    formatOffset: (offsetMs) => formatMath(formatUtcOffset(offsetMs).replace('-', MINUS_SIGN)),
     formatClockTime,
     formatWallTime,
     formatZonedTime,

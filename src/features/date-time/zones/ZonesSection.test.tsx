@@ -176,7 +176,7 @@ describe('at a time that occurs twice', () => {
   });
 
   test('converts the picked occurrence', async () => {
-    await selectOption('Second, UTC-8');
+    await selectOption('Second, UTC−8');
 
     expect(queryRow('London')).toHaveAccessibleName(/09:00/);
   });
@@ -202,7 +202,7 @@ test('copies the time of every zone', async () => {
   await pressButton('Copy');
 
   expect((await clipboard.readText()).split('\n')).toEqual([
-    'New York: Jan 8, 2027, 09:41 (UTC-5)',
+    'New York: Jan 8, 2027, 09:41 (UTC−5)',
     'London: Jan 8, 2027, 14:41 (UTC)',
     'Dubai: Jan 8, 2027, 18:41 (UTC+4)',
     'Tokyo: Jan 8, 2027, 23:41 (UTC+9)',

@@ -46,7 +46,7 @@ export function CalculatorScreen({ route: { name, params } }: CalculatorScreenPr
       <View style={styles.header}>
         {isPushed && <BackButton />}
         {voiceStatus === 'applied' ? (
-          <ScrollView alwaysBounceVertical={false} style={styles.transcript}>
+          <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.transcript}>
             <VoiceStatus voiceInput={voiceInput} />
           </ScrollView>
         ) : (

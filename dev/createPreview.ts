@@ -28,6 +28,7 @@ export async function createPreview(parameters: URLSearchParams): Promise<Previe
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   fakes.layoutDirection.direction = isRightToLeft(resolveLanguage(languageTags)) ? 'rtl' : 'ltr';
+  fakes.speechSynthesizer.voiceLanguages.push(...languageTags);
   fakes.clock.getTimestamp = () => Date.now();
   document.addEventListener('visibilitychange', () =>
     fakes.appLifecycle.emitState(document.hidden ? 'background' : 'foreground'),

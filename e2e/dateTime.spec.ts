@@ -49,3 +49,24 @@ test('tapping the notification of a due reminder opens Schedule', async ({ app, 
 
   await expect(app.getControl('tab', 'Schedule')).toHaveAttribute('aria-selected', 'true');
 });
+
+test.describe('with 300 reminders', () => {
+  const getRow = (page, rowNumber) => page.getByRole('button', { name: `Delivery ${rowNumber},` });
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.openTool('date', 'reminders-long');
+    await app.pressTab('Schedule');
+    await getRow(page, 2).hover();
+  });
+
+  test('a distant row is not rendered', async ({ page }) => {
+    await expect(getRow(page, 100)).toHaveCount(0);
+  });
+
+  test('scrolling renders a distant row', async ({ page }) => {
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      expect(await getRow(page, 100).count()).toBe(1);
+    }).toPass({ intervals: [200] });
+  });
+});

@@ -15,9 +15,19 @@ const SAMPLE_REMINDERS = [
   { title: 'Renew the shop licence', zone: 'Europe/London', hoursAhead: -30 },
 ];
 
-async function addSampleReminders({ fakes: { clock, database } }: Preview): Promise<void> {
+const DAILY_REMINDERS = Array.from({ length: 300 }, (_, index) => ({
+  title: `Delivery ${index + 1}`,
+  zone: 'Europe/London',
+  hoursAhead: 24 * (index + 1),
+}));
+
+async function addReminders(
+  { fakes: { clock, database, notificationScheduler } }: Preview,
+  reminders: typeof SAMPLE_REMINDERS,
+): Promise<void> {
+  notificationScheduler.permission = 'granted';
   const createdAt = clock.getTimestamp();
-  for (const { title, zone, hoursAhead } of SAMPLE_REMINDERS) {
+  for (const { title, zone, hoursAhead } of reminders) {
     const scheduledAt = (Math.floor(createdAt / HOUR_MS) + hoursAhead) * HOUR_MS;
     await addReminder(database, { title, zone, scheduledAt, createdAt });
   }
@@ -34,10 +44,8 @@ export const DATE_TIME_SCENARIOS: Record<string, Scenario> = {
     const scheduledAt = createdAt + DUE_DELAY_MS;
     await addReminder(database, { title: 'Join the call', zone: 'UTC', scheduledAt, createdAt });
   },
-  async reminders(preview) {
-    preview.fakes.notificationScheduler.permission = 'granted';
-    await addSampleReminders(preview);
-  },
+  reminders: (preview) => addReminders(preview, SAMPLE_REMINDERS),
+  'reminders-long': (preview) => addReminders(preview, DAILY_REMINDERS),
   'notifications-denied'({ fakes }) {
     fakes.notificationScheduler.permission = 'blocked';
   },

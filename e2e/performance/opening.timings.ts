@@ -48,3 +48,13 @@ for (const [size, scenario, clientName] of [
     return app.page.getByRole('button', { name: clientName });
   });
 }
+
+for (const [size, scenario] of [
+  ['4 reminders', 'reminders'],
+  ['300 reminders', 'reminders-long'],
+]) {
+  timeOpening(`schedule, ${size}`, scenario, async (app, t) => {
+    await app.pressButton(t('tools.date'));
+    return app.getControl('tab', t('dateTime.sections.schedule'));
+  });
+}

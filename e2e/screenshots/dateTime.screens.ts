@@ -100,6 +100,7 @@ for (const [name, amount] of Object.entries({ empty: '', filled: '45', invalid: 
 const SCHEDULE_SCENARIOS = {
   empty: undefined,
   filled: 'reminders',
+  longest: 'reminders-long',
   denied: 'reminders,notifications-denied',
   failed: 'reminders,notification-failure',
   'exact-alarms': 'reminders,exact-alarms',
@@ -109,6 +110,10 @@ const SCHEDULE_SCENARIOS = {
 for (const [name, scenario] of Object.entries(SCHEDULE_SCENARIOS)) {
   captureSection(`schedule-${name}`, { ...SCHEDULE, scenario });
 }
+
+captureSection('schedule-past', { ...SCHEDULE, scenario: 'reminders' }, (app, t) =>
+  app.pressButton(t('reminders.past')),
+);
 
 captureSection('reminder-edit', { ...SCHEDULE, scenario: 'reminders' }, (app) =>
   pressButtonStartingWith(app, 'Call the supplier'),

@@ -6,6 +6,33 @@ import { Icon } from './Icon';
 import { SectionHeader } from './SectionHeader';
 import { Touchable } from './Touchable';
 
+interface ExpandableHeaderProps {
+  title: string;
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+/** The header alone, for a section whose rows are in a virtualised list. */
+export function ExpandableHeader({
+  title,
+  isExpanded,
+  onChange,
+}: ExpandableHeaderProps): ReactElement {
+  return (
+    <Touchable
+      label={title}
+      aria-expanded={isExpanded}
+      hitSlop={8}
+      onPress={() => onChange(!isExpanded)}
+    >
+      <SectionHeader
+        title={title}
+        trailing={<Icon source={isExpanded ? ChevronUp : ChevronDown} />}
+      />
+    </Touchable>
+  );
+}
+
 interface ExpandableSectionProps {
   title: string;
   isInitiallyExpanded?: boolean;
@@ -19,17 +46,7 @@ export function ExpandableSection({
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <>
-      <Touchable
-        label={title}
-        aria-expanded={isExpanded}
-        hitSlop={8}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
-        <SectionHeader
-          title={title}
-          trailing={<Icon source={isExpanded ? ChevronUp : ChevronDown} />}
-        />
-      </Touchable>
+      <ExpandableHeader title={title} isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded && children}
     </>
   );

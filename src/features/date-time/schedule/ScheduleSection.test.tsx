@@ -97,6 +97,15 @@ test('removes a reminder from the upcoming list at its time', async () => {
   expect(screen.getByText('No upcoming reminders')).toBeVisible();
 });
 
+test('lists a reminder under Past after its time', async () => {
+  await createReminder('Call', '09:42');
+  await advanceMinutes(services, 1);
+
+  await pressButton('Past');
+
+  expect(queryRow('Call')).toBeVisible();
+});
+
 test('keeps the editor open when the write fails', async () => {
   failDatabaseWrites(services.database);
 

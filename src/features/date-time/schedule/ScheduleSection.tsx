@@ -10,7 +10,8 @@ import type { Reminder } from '../../../domain/reminders/Reminder';
 import { getWallTime } from '../../../domain/zones/resolveWallTime';
 import { normalizeZone } from '../../../domain/zones/zoneRules';
 import { Button } from '../../../ui/Button';
-import { ToolScreen } from '../../../ui/screen/ToolScreen';
+import { ScreenScrollView } from '../../../ui/screen/ScreenScrollView';
+import { StackScreenLayout } from '../../../ui/screen/StackScreenLayout';
 import { useDeviceZone } from '../useDeviceZone';
 import { ReminderEditor } from './ReminderEditor';
 import { ReminderList } from './ReminderList';
@@ -36,14 +37,18 @@ export function ScheduleSection({ tabs }: { tabs: ReactElement }): ReactElement 
   }
 
   return (
-    <ToolScreen
+    <StackScreenLayout
       title={t('tools.date')}
       tabs={tabs}
       footer={
         <Button icon={Plus} label={t('reminders.new')} onPress={() => setEditedReminder('new')} />
       }
     >
-      {query.status === 'error' && <QueryFailure onRetry={query.retry} />}
+      {query.status === 'error' && (
+        <ScreenScrollView>
+          <QueryFailure onRetry={query.retry} />
+        </ScreenScrollView>
+      )}
       {query.status === 'ok' && (
         <ReminderList
           reminders={query.value}
@@ -63,6 +68,6 @@ export function ScheduleSection({ tabs }: { tabs: ReactElement }): ReactElement 
           onClose={closeEditor}
         />
       )}
-    </ToolScreen>
+    </StackScreenLayout>
   );
 }

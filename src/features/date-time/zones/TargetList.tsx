@@ -1,21 +1,27 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { listHourTimestamps } from '../../../domain/zones/dayPeriods';
 import { getLocationKey, type ZoneLocation } from '../../../domain/zones/ZoneLocation';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useDeletionToast } from '../../../ui/overlays/useDeletionToast';
-import { KEY_GAP } from '../../../ui/theme/metrics';
+import { CARD_GAP, GUTTER, KEY_GAP } from '../../../ui/theme/metrics';
 import { HourStripLegend } from './HourStrip';
 import { TargetListSheet } from './TargetListSheet';
 import { TargetRow } from './TargetRow';
 import { useTargetAnnouncement } from './useTargetAnnouncement';
 import type { ZonesForm } from './useZonesForm';
 
-export function TargetList({ form }: { form: ZonesForm }): ReactElement {
+interface TargetListProps {
+  form: ZonesForm;
+  /** Scrolls with the rows. */
+  header: ReactElement;
+}
+
+export function TargetList({ form, header }: TargetListProps): ReactElement {
   const { t } = useTranslation();
   const showDeletionToast = useDeletionToast();
   const [isEditing, setIsEditing] = useState(false);
@@ -33,25 +39,40 @@ export function TargetList({ form }: { form: ZonesForm }): ReactElement {
     showDeletionToast(() => form.insertTarget(target, index));
   }
 
-  if (targets.length === 0) {
-    return <EmptyState icon={Globe} title={t('zones.empty')} message={t('zones.emptyHint')} />;
-  }
+  const footer = (
+    <View style={styles.footer}>
+      <HourStripLegend />
+      <Chip size="small" text={t('zones.editList')} onPress={() => setIsEditing(true)} />
+    </View>
+  );
+
   return (
     <>
-      {targets.map((target) => (
-        <TargetRow
-          key={getLocationKey(target)}
-          target={target}
-          form={form}
-          hourTimestamps={hourTimestamps}
-          onPress={() => setIsEditing(true)}
-          onDelete={() => deleteTarget(target)}
-        />
-      ))}
-      <View style={styles.footer}>
-        <HourStripLegend />
-        <Chip size="small" text={t('zones.editList')} onPress={() => setIsEditing(true)} />
-      </View>
+      <FlatList
+        data={targets}
+        keyExtractor={getLocationKey}
+        renderItem={({ item: target }) => (
+          <View style={styles.item}>
+            <TargetRow
+              target={target}
+              form={form}
+              hourTimestamps={hourTimestamps}
+              onPress={() => setIsEditing(true)}
+              onDelete={() => deleteTarget(target)}
+            />
+          </View>
+        )}
+        // Every mounted row renders on each step of the slider.
+        initialNumToRender={5}
+        windowSize={2}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.item}
+        ListEmptyComponent={
+          <EmptyState icon={Globe} title={t('zones.empty')} message={t('zones.emptyHint')} />
+        }
+        ListFooterComponent={targets.length > 0 ? footer : null}
+      />
       {isEditing && (
         <TargetListSheet
           targets={targets}
@@ -65,6 +86,8 @@ export function TargetList({ form }: { form: ZonesForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  item: { paddingBottom: CARD_GAP, gap: CARD_GAP },
   footer: {
     paddingStart: 4,
     flexDirection: 'row',

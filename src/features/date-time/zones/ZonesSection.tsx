@@ -7,7 +7,7 @@ import { useDateTimeFormatters } from '../../../common/formatting/useDateTimeFor
 import { ResultActions } from '../../../common/result-actions/ResultActions';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { ToolScreen } from '../../../ui/screen/ToolScreen';
+import { StackScreenLayout } from '../../../ui/screen/StackScreenLayout';
 import { ClockChangeNotice } from '../fields/ClockChangeNotice';
 import { LocationPicker } from '../fields/LocationPicker';
 import type { ReminderDraft } from '../schedule/useReminderForm';
@@ -29,7 +29,7 @@ export function ZonesSection({ tabs, form, onRemind }: ZonesSectionProps): React
   const { source, wallTime, targets } = form.inputs;
 
   return (
-    <ToolScreen
+    <StackScreenLayout
       title={t('tools.date')}
       tabs={tabs}
       headerActions={<ResultActions result={result} placement="header" />}
@@ -51,9 +51,15 @@ export function ZonesSection({ tabs, form, onRemind }: ZonesSectionProps): React
         </ButtonRow>
       }
     >
-      <SourceCard form={form} />
-      <ClockChangeNotice wallTime={wallTime} zone={source.zone} onChange={form.setWallTime} />
-      <TargetList form={form} />
+      <TargetList
+        form={form}
+        header={
+          <>
+            <SourceCard form={form} />
+            <ClockChangeNotice wallTime={wallTime} zone={source.zone} onChange={form.setWallTime} />
+          </>
+        }
+      />
       {isZonePickerOpen && (
         <LocationPicker
           title={t('zones.add')}
@@ -62,6 +68,6 @@ export function ZonesSection({ tabs, form, onRemind }: ZonesSectionProps): React
           onClose={() => setIsZonePickerOpen(false)}
         />
       )}
-    </ToolScreen>
+    </StackScreenLayout>
   );
 }

@@ -2,14 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { InvoiceTotals } from '../../../domain/invoice/calculateInvoiceTotals';
 import type { InvoiceLine } from '../../../domain/invoice/Invoice';
 import { toPrintedLine, type PrintedLine } from '../../../domain/invoice/toPrintedLine';
 import { RowGroupItem } from '../../../ui/Card';
-import { Screen } from '../../../ui/screen/Screen';
-import { StackHeader } from '../../../ui/screen/StackHeader';
+import { StackScreenLayout } from '../../../ui/screen/StackScreenLayout';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { CARD_GAP, GUTTER } from '../../../ui/theme/metrics';
 
@@ -39,10 +37,8 @@ export function InvoiceLayout({
   children,
 }: PropsWithChildren<InvoiceLayoutProps>): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   return (
-    <Screen>
-      <StackHeader title={title} actions={headerActions} />
+    <StackScreenLayout title={title} headerActions={headerActions} footer={buttons}>
       <FlashList
         data={lines}
         keyExtractor={({ id }) => id}
@@ -70,10 +66,7 @@ export function InvoiceLayout({
           </>
         }
       />
-      <View style={[styles.buttons, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
-        {buttons}
-      </View>
-    </Screen>
+    </StackScreenLayout>
   );
 }
 
@@ -81,5 +74,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   beforeLines: { paddingBottom: CARD_GAP, gap: CARD_GAP },
   afterLines: { paddingTop: CARD_GAP, gap: CARD_GAP },
-  buttons: { paddingHorizontal: GUTTER, paddingTop: 8 },
 });

@@ -11,8 +11,11 @@ import type { SpeechToken, VocabularyEntry } from './SpeechToken';
 const MAX_TRANSCRIPT_LENGTH = 600;
 
 const SPACE_GROUPED_NUMERAL = /\d{1,3}(?: \d{3}(?!\d))+(?:[.,]\d+)?/;
-/** Engines write "a half" as "1/2" and "two and a half" as "2 1/2". */
-const FRACTION = /(?<!\/)(?:\d+ )?\d+\/\d+(?![.,]?\d| ?%)/;
+/**
+ * Engines write "a half" as "1/2" and "two and a half" as "2 1/2". Before "%", only a mixed number
+ * or two single digits are a fraction: "1/2%" is half a percent, while "900/10%" is a division.
+ */
+const FRACTION = /(?<!\/)(?:\d+ \d+\/\d+|\d\/\d|\d+\/\d+(?! ?%))(?![.,]?\d)/;
 const NUMERAL = /\.?\d+(?:[.,:'٫٬]\d+)*/;
 
 /** Symbols, and the Thai, Japanese, Chinese and Korean scripts, which join words without spaces. */

@@ -10,8 +10,7 @@ import { TOOL_IDS } from '../../domain/history/HistoryEntry';
 import { normalizeSearchText } from '../../domain/text/normalizeSearchText';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/fields/SearchField';
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { StackScreenLayout } from '../../ui/screen/StackScreenLayout';
 import { CARD_GAP, GUTTER } from '../../ui/theme/metrics';
 import { useOpenCalculation } from './useOpenCalculation';
 
@@ -38,8 +37,7 @@ export function HistoryScreen(): ReactElement {
   );
 
   return (
-    <Screen>
-      <StackHeader title={t('history.title')} />
+    <StackScreenLayout title={t('history.title')}>
       <View style={styles.search}>
         <SearchField
           label={t('history.search')}
@@ -54,7 +52,7 @@ export function HistoryScreen(): ReactElement {
         bottomInset={insets.bottom}
         onOpen={openCalculation}
       />
-    </Screen>
+    </StackScreenLayout>
   );
 }
 

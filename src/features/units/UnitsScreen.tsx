@@ -11,8 +11,7 @@ import { evaluateKeypadInput } from '../../domain/units/keypad/KeypadInput';
 import { getPairCategory, type UnitPair } from '../../domain/units/UnitPair';
 import type { UnitCategory } from '../../domain/units/units';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { Screen } from '../../ui/screen/Screen';
-import { StackHeader } from '../../ui/screen/StackHeader';
+import { StackScreenLayout } from '../../ui/screen/StackScreenLayout';
 import { StepList } from '../../ui/StepList';
 import { CARD_GAP, GUTTER } from '../../ui/theme/metrics';
 import { useLatestCallback } from '../../ui/useLatestCallback';
@@ -86,11 +85,10 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
   );
 
   return (
-    <Screen>
-      <StackHeader
-        title={t('tools.unit')}
-        actions={<ResultActions result={result} placement="header" />}
-      />
+    <StackScreenLayout
+      title={t('tools.unit')}
+      headerActions={<ResultActions result={result} placement="header" />}
+    >
       <View style={styles.content}>
         <CategoryChips category={category} onChange={changeCategory} />
         <View style={styles.conversions}>
@@ -119,7 +117,7 @@ export function UnitsScreen({ route: { params = {} } }: StackScreenProps<'unit'>
           <StepList steps={result?.createReport().steps ?? []} />
         </Sheet>
       )}
-    </Screen>
+    </StackScreenLayout>
   );
 }
 
